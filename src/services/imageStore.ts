@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Item images, addressed by relative file name. A file is never rewritten: a changed image gets a new name. */
+export interface ImageStore {
+  getUri(fileName: string): string;
+  copyFrom(sourceUri: string, fileName: string): Promise<void>;
+  writeBase64(fileName: string, base64: string): Promise<void>;
+  writeBytes(fileName: string, bytes: Uint8Array): Promise<void>;
+  readBytes(fileName: string): Promise<Uint8Array>;
+  listFileNames(): Promise<string[]>;
+  /** Ignores a file that does not exist. */
+  remove(fileName: string): Promise<void>;
+}
+
+export function createPhoneImageStore(): ImageStore {
+  const directory = new Directory(Paths.document, 'images');
+  directory.create({ idempotent: true });
+  const getFile = (fileName: string): File => new File(directory, fileName);
+
+  return {
+    getUri: (fileName) => getFile(fileName).uri,
+    copyFrom: async (sourceUri, fileName) => new File(sourceUri).copy(getFile(fileName)),
+    writeBase64: async (fileName, base64) => getFile(fileName).write(base64, { encoding: 'base64' }),
+    writeBytes: async (fileName, bytes) => getFile(fileName).write(bytes),
+    readBytes: (fileName) => getFile(fileName).bytes(),
+    listFileNames: async () => directory.list().map((entry) => entry.name),
+    async remove(fileName) {
+      const file = getFile(fileName);
+      if (file.exists) file.delete();
+    },
+  };
+}

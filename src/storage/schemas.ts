@@ -1,0 +1,138 @@
+import * as z from 'zod/mini';
+
+import type { PlannedOutfit, WearRecord } from '../types/calendar';
+import { AI_STATUSES, CATEGORIES, DETECTED_FIELDS, SEASONS, type Item } from '../types/item';
+import { OCCASIONS, type DailySuggestion, type Outfit } from '../types/outfit';
+import type { CachedEntitlement, UsageCounter } from '../types/premium';
+import type { Settings } from '../types/settings';
+import type { Collections, Singletons } from '../types/storedData';
+import { WEATHER_ICONS, type WeatherSnapshot } from '../types/weather';
+
+const timestamp = z.iso.datetime({ offset: true });
+const localDate = z.iso.date();
+const strings = z.array(z.string());
+const level = z.int().check(z.gte(1), z.lte(5));
+/** No separator and no leading dot, so a path cannot leave the image directory. */
+const fileName = z.string().check(z.regex(/^[\w-][\w.-]*$/));
+
+const itemSchema: z.ZodMiniType<Item> = z.object({
+  id: z.string(),
+  imageOriginalPath: fileName,
+  imageCutoutPath: z.nullable(fileName),
+  imageThumbnailPath: fileName,
+  imageAspectRatio: z.number().check(z.positive()),
+  prefersOriginalImage: z.boolean(),
+  category: z.nullable(z.enum(CATEGORIES)),
+  type: z.string(),
+  alternativeTypes: strings,
+  colors: z.array(z.string().check(z.regex(/^#[0-9A-Fa-f]{6}$/))),
+  seasons: z.array(z.enum(SEASONS)),
+  warmth: level,
+  formality: level,
+  sportsOverride: z.nullable(z.boolean()),
+  price: z.nullable(z.number().check(z.nonnegative())),
+  brand: z.string(),
+  notes: z.string(),
+  tags: strings,
+  favorite: z.boolean(),
+  isInLaundry: z.boolean(),
+  isArchived: z.boolean(),
+  isExcludedFromSuggestions: z.boolean(),
+  createdAt: timestamp,
+  aiStatus: z.enum(AI_STATUSES),
+  editedFields: z.array(z.enum(DETECTED_FIELDS)),
+});
+
+const outfitSchema: z.ZodMiniType<Outfit> = z.object({
+  id: z.string(),
+  name: z.string(),
+  itemIds: strings,
+  occasion: z.enum(OCCASIONS),
+  source: z.enum(['ai', 'manual']),
+  reason: z.nullable(z.string()),
+  saved: z.boolean(),
+  createdAt: timestamp,
+  placements: z.nullable(
+    z.array(
+      z.object({
+        itemId: z.string(),
+        centerX: z.number(),
+        centerY: z.number(),
+        size: z.number(),
+        rotation: z.number(),
+      }),
+    ),
+  ),
+});
+
+const wearRecordSchema: z.ZodMiniType<WearRecord> = z.object({
+  date: localDate,
+  outfits: z.array(z.object({ outfitId: z.nullable(z.string()), itemIds: strings })),
+});
+
+const plannedOutfitSchema: z.ZodMiniType<PlannedOutfit> = z.object({ date: localDate, outfitId: z.string() });
+
+const dailySuggestionSchema: z.ZodMiniType<DailySuggestion> = z.object({
+  date: localDate,
+  outfitId: z.string(),
+  weatherSnapshotId: z.nullable(z.string()),
+  occasion: z.enum(OCCASIONS),
+  shownOutfitIds: strings,
+});
+
+const settingsSchema: z.ZodMiniType<Settings> = z.object({
+  unit: z.enum(['C', 'F']),
+  manualCity: z.nullable(z.object({ name: z.string(), lat: z.number(), lon: z.number() })),
+  notifyTime: z.iso.time({ precision: -1 }),
+  dailyOutfitAlerts: z.boolean(),
+  outerwearAlerts: z.boolean(),
+  darkMode: z.boolean(),
+  defaultOccasion: z.enum(OCCASIONS),
+  warmthOffset: z.literal([-1, 0, 1]),
+  hasCompletedOnboarding: z.boolean(),
+});
+
+const entitlementSchema: z.ZodMiniType<CachedEntitlement> = z.object({
+  isPremium: z.boolean(),
+  expiresAt: z.nullable(timestamp),
+  lastCheckedAt: timestamp,
+});
+
+const usageSchema: z.ZodMiniType<UsageCounter> = z.object({ date: localDate, suggestionsUsed: z.int() });
+
+const weatherReadings = {
+  tempC: z.number(),
+  precipProb: z.number(),
+  windKph: z.number(),
+  icon: z.enum(WEATHER_ICONS),
+};
+
+const weatherSnapshotSchema: z.ZodMiniType<WeatherSnapshot> = z.object({
+  ...weatherReadings,
+  id: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  fetchedAt: timestamp,
+  cityName: z.string(),
+  feelsLikeC: z.number(),
+  conditions: z.string(),
+  hourly: z.array(z.object({ ...weatherReadings, time: timestamp, feelsLikeC: z.nullable(z.number()) })),
+});
+
+/** In write order: a collection refers only to the collections before it. */
+export const COLLECTION_SCHEMAS = {
+  items: itemSchema,
+  drafts: itemSchema,
+  outfits: outfitSchema,
+  wearRecords: wearRecordSchema,
+  plannedOutfits: plannedOutfitSchema,
+  dailySuggestions: dailySuggestionSchema,
+} satisfies Record<keyof Collections, z.ZodMiniType>;
+
+export const SINGLETON_SCHEMAS = {
+  settings: settingsSchema,
+  entitlement: z.nullable(entitlementSchema),
+  usage: z.nullable(usageSchema),
+  weatherSnapshot: z.nullable(weatherSnapshotSchema),
+  notificationTimes: z.array(timestamp),
+} satisfies Record<keyof Singletons, z.ZodMiniType>;

@@ -1,0 +1,42 @@
+import { isPremiumActive } from '../domain/limits';
+import type { PurchaseResult } from '../services/billingService';
+import type { Entitlement } from '../types/premium';
+import type { AppContext } from './appContext';
+
+export function hasPremium({ data, services }: AppContext): boolean {
+  return isPremiumActive(data.getState().entitlement, services.getNow());
+}
+
+function cacheEntitlement({ data, services }: AppContext, entitlement: Entitlement): Promise<void> {
+  return data.update(() => ({
+    entitlement: { ...entitlement, lastCheckedAt: services.getNow().toISOString() },
+  }));
+}
+
+export async function refreshEntitlement(app: AppContext): Promise<void> {
+  try {
+    await cacheEntitlement(app, await app.services.billing.getEntitlement());
+  } catch {
+    // The store is unreachable, so the cached entitlement stays in force until it expires.
+  }
+}
+
+export async function purchasePlan(app: AppContext, planId: string): Promise<PurchaseResult['status']> {
+  const result = await app.services.billing.purchase(planId);
+  if (result.status === 'purchased') await cacheEntitlement(app, result.entitlement);
+  return result.status;
+}
+
+/** Resolves to whether an active subscription was found. */
+export async function restorePurchases(app: AppContext): Promise<boolean> {
+  await cacheEntitlement(app, await app.services.billing.restore());
+  return hasPremium(app);
+}
+
+export function startEntitlementRefresh(app: AppContext): () => void {
+  void refreshEntitlement(app);
+  return app.session.subscribe((state, previous) => {
+    const hasReconnected = state.isOnline && !previous.isOnline;
+    if (hasReconnected || state.foregroundCount !== previous.foregroundCount) void refreshEntitlement(app);
+  });
+}

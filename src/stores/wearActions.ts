@@ -1,0 +1,34 @@
+import { removeRecords, upsertRecords } from '../domain/records';
+import type { LocalDate, WornOutfit } from '../types/calendar';
+import type { Outfit } from '../types/outfit';
+import type { AppContext } from './appContext';
+
+/** Replaces what was worn on `date`. A day left with no outfit loses its record. */
+export function updateWornOutfits(
+  app: AppContext,
+  date: LocalDate,
+  getOutfits: (wornOutfits: WornOutfit[]) => WornOutfit[],
+): Promise<void> {
+  return app.data.update(({ wearRecords }) => {
+    const outfits = getOutfits(wearRecords.get(date)?.outfits ?? []);
+    return {
+      wearRecords:
+        outfits.length > 0
+          ? upsertRecords(wearRecords, [{ date, outfits }])
+          : removeRecords(wearRecords, [date]),
+    };
+  });
+}
+
+export function markOutfitWorn(app: AppContext, outfit: Outfit, date: LocalDate): Promise<void> {
+  return updateWornOutfits(app, date, (wornOutfits) => [
+    ...wornOutfits.filter((worn) => worn.outfitId !== outfit.id),
+    { outfitId: outfit.id, itemIds: outfit.itemIds },
+  ]);
+}
+
+export function unmarkOutfitWorn(app: AppContext, outfitId: string, date: LocalDate): Promise<void> {
+  return updateWornOutfits(app, date, (wornOutfits) =>
+    wornOutfits.filter((worn) => worn.outfitId !== outfitId),
+  );
+}
