@@ -41,7 +41,7 @@ class WeatherSummary(ApiModel):
 
 
 class SuggestRequest(ApiModel):
-    items: list[CandidateItem] = Field(max_length=MAX_CANDIDATE_COUNT)
+    items: list[CandidateItem] = Field(max_length=MAX_CANDIDATE_COUNT, fail_fast=True)
     occasion: Occasion
     weather: WeatherSummary
     locked_item_ids: OutfitItemIds = Field(

@@ -1,0 +1,3 @@
+from app.server import run_server
+
+run_server()

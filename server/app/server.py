@@ -1,0 +1,34 @@
+"""Runs the application with the real model under Uvicorn."""
+
+import logging
+
+import uvicorn
+from fastapi import FastAPI
+
+from app.config import Settings, load_settings
+from app.main import create_app
+from app.vision.onnx_analyzer import OnnxGarmentAnalyzer
+
+
+def create_production_app() -> FastAPI:
+    logging.basicConfig(level=logging.INFO, format="%(levelname)s: %(name)s: %(message)s")
+    settings = load_settings(Settings)
+    return create_app(
+        settings, lambda: OnnxGarmentAnalyzer(thread_count=settings.inference_thread_count)
+    )
+
+
+def run_server() -> None:
+    settings = load_settings(Settings)
+    uvicorn.run(
+        "app.server:create_production_app",
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        workers=settings.process_count,
+        forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
+        # Uvicorn logs the client address with each request and each WebSocket handshake.
+        access_log=False,
+        ws="none",
+        server_header=False,
+    )
