@@ -1,6 +1,7 @@
 """Runs the application with the real model under Uvicorn."""
 
 import logging
+import warnings
 
 import uvicorn
 from fastapi import FastAPI
@@ -10,8 +11,15 @@ from app.main import create_app
 from app.vision.onnx_analyzer import OnnxGarmentAnalyzer
 
 
-def create_production_app() -> FastAPI:
+def configure_logging() -> None:
     logging.basicConfig(level=logging.INFO, format="%(levelname)s: %(name)s: %(message)s")
+    # Both libraries describe the content of malformed uploads.
+    logging.getLogger("python_multipart").setLevel(logging.CRITICAL)
+    warnings.filterwarnings("ignore", module="PIL")
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
     settings = load_settings(Settings)
     return create_app(
         settings, lambda: OnnxGarmentAnalyzer(thread_count=settings.inference_thread_count)

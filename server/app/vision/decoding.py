@@ -17,7 +17,8 @@ MAX_EDGE_PIXELS = 1024
 # Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that some phones write.
 _FORMATS = ("JPEG", "PNG", "WEBP")
 _SIGNATURE = re.compile(rb"\xff\xd8|\x89PNG|RIFF.{4}WEBP", re.DOTALL)
-_DECODER_ERRORS = (OSError, SyntaxError, ValueError, EOFError, struct.error)
+# Pillow has no single exception type for malformed data.
+_DECODER_ERRORS = (OSError, SyntaxError, ValueError, TypeError, IndexError, EOFError, struct.error)
 
 _TRANSPOSE_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
