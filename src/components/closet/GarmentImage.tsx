@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getDisplayedImagePath, showsCutout } from '../../domain/garments';
+import { useApp } from '../../hooks/useApp';
+import { RADIUS } from '../../styles/metrics';
+import type { ItemImages } from '../../types/item';
+import { Icon } from '../common/Icon';
+
+interface GarmentImageProps {
+  images: ItemImages;
+  /** Decodes the full image in place of the thumbnail. */
+  isFullSize?: boolean;
+  contentFit?: 'contain' | 'cover';
+}
+
+/** Fills its parent with an item's displayed image, or a placeholder when the file is missing. */
+export function GarmentImage({
+  images,
+  isFullSize,
+  contentFit = 'contain',
+}: GarmentImageProps): ReactElement {
+  const imageStore = useApp().services.images;
+  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const path = isFullSize ? getDisplayedImagePath(images) : images.imageThumbnailPath;
+
+  if (failedPath === path) {
+    return (
+      <View testID="missing-image" style={styles.placeholder}>
+        <Icon icon={ImageOff} size={26} color="textOnLight" />
+      </View>
+    );
+  }
+  return (
+    <Image
+      testID={path}
+      source={{ uri: imageStore.getUri(path) }}
+      recyclingKey={path}
+      // A disk cache would keep a second copy of a deleted photo.
+      cachePolicy="memory"
+      contentFit={contentFit}
+      onError={() => setFailedPath(path)}
+      style={[styles.image, !showsCutout(images) && styles.photo]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1, pointerEvents: 'none' },
+  photo: { borderRadius: RADIUS.small },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.5 },
+});
