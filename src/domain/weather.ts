@@ -2,6 +2,7 @@ import type { TemperatureUnit } from '../types/settings';
 import type { Forecast, HourlyForecast, WeatherIcon, WeatherSnapshot } from '../types/weather';
 import { combineDateAndTime, HOUR_MS, toLocalDate } from './dates';
 
+export const FORECAST_HOUR_COUNT = 7 * 24;
 const OUTLOOK_HOUR_COUNT = 12;
 const END_OF_DAY_TIME = '23:00';
 export const OUTERWEAR_FEELS_LIKE_C = 15;

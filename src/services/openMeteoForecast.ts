@@ -1,0 +1,90 @@
+import * as z from 'zod/mini';
+
+import { CONDITION_LABELS } from '../domain/weather';
+import type { Forecast, HourlyForecast, WeatherIcon } from '../types/weather';
+
+const SECONDS_PER_HOUR = 3600;
+const PRECIPITATION_ICONS: WeatherIcon[] = ['drizzle', 'rain', 'snow', 'thunderstorm'];
+
+const reading = z.nullish(z.number());
+const series = z.array(z.nullable(z.number()));
+
+const responseSchema = z.object({
+  current: z.object({
+    time: z.number(),
+    temperature_2m: reading,
+    apparent_temperature: reading,
+    weather_code: reading,
+    wind_speed_10m: reading,
+    is_day: reading,
+  }),
+  hourly: z.object({
+    time: z.array(z.number()),
+    temperature_2m: series,
+    apparent_temperature: series,
+    precipitation_probability: series,
+    weather_code: series,
+    wind_speed_10m: series,
+    is_day: series,
+  }),
+});
+
+type HourlySeries = z.infer<typeof responseSchema>['hourly'];
+type Reading = z.infer<typeof reading>;
+
+/** Maps a WMO weather code. An unknown or missing code maps to `cloudy`. */
+function toWeatherIcon(code: Reading, isDay: Reading): WeatherIcon {
+  if (code === null || code === undefined) return 'cloudy';
+  const period = isDay === 0 ? 'night' : 'day';
+  if (code === 0 || code === 1) return `clear-${period}`;
+  if (code === 2) return `partly-cloudy-${period}`;
+  if (code === 45 || code === 48) return 'fog';
+  if (code >= 51 && code <= 57) return 'drizzle';
+  if ((code >= 61 && code <= 67) || (code >= 80 && code <= 82)) return 'rain';
+  if ((code >= 71 && code <= 77) || code === 85 || code === 86) return 'snow';
+  if (code >= 95 && code <= 99) return 'thunderstorm';
+  return 'cloudy';
+}
+
+/** Skips hours without a temperature. */
+function toHourlyForecasts(hourly: HourlySeries): HourlyForecast[] {
+  return hourly.time.flatMap((unixSeconds, index) => {
+    const tempC = hourly.temperature_2m[index];
+    if (tempC === null || tempC === undefined) return [];
+    const icon = toWeatherIcon(hourly.weather_code[index], hourly.is_day[index]);
+    // The source's probability covers the preceding hour. Where a model has none, the weather code decides.
+    const precipProb =
+      hourly.precipitation_probability[index + 1] ?? (PRECIPITATION_ICONS.includes(icon) ? 100 : 0);
+    return {
+      time: new Date(unixSeconds * 1000).toISOString(),
+      tempC,
+      feelsLikeC: hourly.apparent_temperature[index] ?? null,
+      precipProb,
+      windKph: hourly.wind_speed_10m[index] ?? 0,
+      icon,
+    };
+  });
+}
+
+/** Converts an Open-Meteo response. Throws when `body` has another format or no current temperature. */
+export function parseOpenMeteoForecast(body: unknown): Forecast {
+  const { current, hourly } = responseSchema.parse(body);
+  const hours = toHourlyForecasts(hourly);
+  const currentHour = hours.find((hour) => Date.parse(hour.time) / 1000 + SECONDS_PER_HOUR > current.time);
+  const tempC = current.temperature_2m ?? currentHour?.tempC;
+  if (tempC === undefined) throw new Error('temperature_2m is null in both current and hourly');
+
+  const icon =
+    typeof current.weather_code === 'number'
+      ? toWeatherIcon(current.weather_code, current.is_day)
+      : (currentHour?.icon ?? 'cloudy');
+  return {
+    tempC,
+    feelsLikeC: current.apparent_temperature ?? currentHour?.feelsLikeC ?? tempC,
+    conditions: CONDITION_LABELS[icon],
+    icon,
+    precipProb: currentHour?.precipProb ?? 0,
+    windKph: current.wind_speed_10m ?? currentHour?.windKph ?? 0,
+    hourly: hours,
+  };
+}
