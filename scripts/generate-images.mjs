@@ -1,4 +1,5 @@
 // Renders the garment PNGs, app icons and end-to-end test photos from their SVG sources.
+import { Buffer } from 'node:buffer';
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 
