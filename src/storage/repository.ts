@@ -1,69 +1,126 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import type { Collections, Singletons, StoredData } from '../types/storedData';
-import { COLLECTION_SCHEMAS, SINGLETON_SCHEMAS } from './schemas';
-
-export const FORMAT_VERSION = 1;
-
-const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as (keyof Collections)[];
-const SINGLETON_NAMES = Object.keys(SINGLETON_SCHEMAS) as (keyof Singletons)[];
+import type { StoredData } from '../types/storedData';
+import { createQuarantineRow, getOriginalKey } from './quarantine';
+import { createDataBuilder, getChangedRowBatches, getRecordName, MAX_ROW_LENGTH, type Row } from './rows';
 
 export interface LoadResult {
   data: StoredData;
+  /** Keys of the records that this load moved to quarantine. */
   unreadableKeys: string[];
+  /** Keys of all records, from any load, that exist only in quarantine. */
+  quarantinedKeys: ReadonlySet<string>;
 }
 
-function serializeRecord(record: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, record });
+/** One row for each record. Calls must not overlap. */
+export interface Repository {
+  /** Rejects, and writes nothing, when the storage cannot be read. */
+  load(defaults: StoredData): Promise<LoadResult>;
+  /** Writes the difference. On failure it restores `previous` and rejects. */
+  save(previous: StoredData, next: StoredData): Promise<void>;
+  clearQuarantine(): Promise<void>;
 }
 
-/** Reads every record. `defaults` supplies the values that were never stored. */
-export async function readStoredData(storage: KeyValueStorage, defaults: StoredData): Promise<LoadResult> {
-  const rows = await storage.multiGet(await storage.getAllKeys());
-  const collections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, new Map<string, unknown>()]));
-  const singletons: Record<string, unknown> = {};
-  const unreadableKeys: string[] = [];
+interface ParsedRows extends LoadResult {
+  /** The batches that move rows into and out of quarantine. Each copy precedes the removal of its source. */
+  moves: Row[][];
+}
 
-  for (const [key, value] of rows) {
-    const [name = '', recordKey = ''] = key.split('/');
-    try {
-      if (name in COLLECTION_SCHEMAS) {
-        collections[name]?.set(
-          recordKey,
-          COLLECTION_SCHEMAS[name as keyof Collections].parse(JSON.parse(value ?? '').record),
-        );
-      } else if (name in SINGLETON_SCHEMAS) {
-        singletons[name] = SINGLETON_SCHEMAS[name as keyof Singletons].parse(JSON.parse(value ?? '').record);
-      }
-    } catch {
-      unreadableKeys.push(key);
+function parseRows(rows: readonly Row[], defaults: StoredData): ParsedRows {
+  const { data, addRow } = createDataBuilder(defaults);
+  const loadedKeys = new Set<string>();
+  const unreadableRows: Row[] = [];
+  const quarantineRows: Row[] = [];
+  for (const row of rows) {
+    const [key] = row;
+    if (addRow(row)) loadedKeys.add(key);
+    else if (getRecordName(key)) unreadableRows.push(row);
+    else quarantineRows.push(row);
+  }
+
+  const storedQuarantine = new Map(quarantineRows);
+  const moves = [
+    unreadableRows.map((row) => createQuarantineRow(row, storedQuarantine)),
+    unreadableRows.map(([key]): Row => [key, null]),
+  ];
+  const unreadableKeys = unreadableRows.map(([key]) => key);
+  const quarantinedKeys = new Set(unreadableKeys);
+
+  // A record that a newer version wrote becomes readable again after an app update.
+  for (const [quarantineKey, value] of quarantineRows) {
+    const key = getOriginalKey(quarantineKey);
+    if (key === undefined || loadedKeys.has(key)) continue;
+    if (addRow([key, value])) {
+      loadedKeys.add(key);
+      quarantinedKeys.delete(key);
+      moves.push([[key, value]], [[quarantineKey, null]]);
+    } else {
+      quarantinedKeys.add(key);
     }
   }
-  return { data: { ...defaults, ...collections, ...singletons }, unreadableKeys };
+  return { data, unreadableKeys, quarantinedKeys, moves: moves.filter((batch) => batch.length > 0) };
 }
 
-/**
- * Writes the records of `next` that are not reference-equal to those of `previous`.
- * Referenced records are written first and removed last, so an interruption leaves no dangling reference.
- */
-export async function writeChangedRecords(
-  storage: KeyValueStorage,
-  previous: StoredData,
-  next: StoredData,
-): Promise<void> {
-  const changedNames = COLLECTION_NAMES.filter((name) => next[name] !== previous[name]);
+function checkRowLengths(rows: readonly Row[]): void {
+  for (const [key, value] of rows) {
+    if (value !== null && value.length > MAX_ROW_LENGTH) {
+      throw new RangeError(`row "${key}" has length ${value.length}; the maximum is ${MAX_ROW_LENGTH}`);
+    }
+  }
+}
 
-  for (const name of changedNames) {
-    const rows: [string, string][] = [];
-    next[name].forEach((record, key) => {
-      if (previous[name].get(key) !== record) rows.push([`${name}/${key}`, serializeRecord(record)]);
-    });
-    if (rows.length > 0) await storage.multiSet(rows);
+export function createRepository(storage: KeyValueStorage): Repository {
+  /** What the storage still lacks to match memory: quarantine moves, or the rollback of a failed save. */
+  let pendingBatches: Row[][] = [];
+
+  async function writeBatch(rows: readonly Row[]): Promise<void> {
+    const writtenRows = rows.filter((row): row is [string, string] => row[1] !== null);
+    const removedKeys = rows.filter(([, value]) => value === null).map(([key]) => key);
+    if (writtenRows.length > 0) await storage.multiSet(writtenRows);
+    if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
   }
-  for (const name of changedNames.reverse()) {
-    const removedKeys = [...previous[name].keys()].filter((key) => !next[name].has(key));
-    if (removedKeys.length > 0) await storage.multiRemove(removedKeys.map((key) => `${name}/${key}`));
+
+  async function writePendingBatches(): Promise<void> {
+    for (const rows of [...pendingBatches]) {
+      // Skipping the rows that are already stored lets a rollback finish on a full disk.
+      const storedValues = new Map(await storage.multiGet(rows.map(([key]) => key)));
+      await writeBatch(rows.filter(([key, value]) => value === null || storedValues.get(key) !== value));
+      pendingBatches.shift();
+    }
   }
-  for (const name of SINGLETON_NAMES) {
-    if (next[name] !== previous[name]) await storage.multiSet([[name, serializeRecord(next[name])]]);
+
+  /** A failure leaves the batches pending, and the next save writes them first. */
+  async function tryWritePendingBatches(): Promise<void> {
+    await writePendingBatches().catch(() => undefined);
   }
+
+  return {
+    async load(defaults) {
+      const keys = await storage.getAllKeys();
+      const rows = keys.length > 0 ? await storage.multiGet(keys) : [];
+      const { moves, ...result } = parseRows(rows, defaults);
+      pendingBatches = moves;
+      await tryWritePendingBatches();
+      return result;
+    },
+
+    async save(previous, next) {
+      const batches = getChangedRowBatches(previous, next);
+      if (batches.length === 0) return;
+      batches.forEach(checkRowLengths);
+      await writePendingBatches();
+      try {
+        for (const rows of batches) await writeBatch(rows);
+      } catch (error) {
+        pendingBatches = getChangedRowBatches(next, previous);
+        await tryWritePendingBatches();
+        throw error;
+      }
+    },
+
+    async clearQuarantine() {
+      await writePendingBatches();
+      const keys = (await storage.getAllKeys()).filter((key) => getOriginalKey(key) !== undefined);
+      await writeBatch(keys.map((key) => [key, null]));
+    },
+  };
 }

@@ -8,7 +8,7 @@ import type { Settings } from '../types/settings';
 import type { Collections, Singletons } from '../types/storedData';
 import { WEATHER_ICONS, type WeatherSnapshot } from '../types/weather';
 
-const timestamp = z.iso.datetime({ offset: true });
+export const timestamp = z.iso.datetime({ offset: true });
 const localDate = z.iso.date();
 const strings = z.array(z.string());
 const level = z.int().check(z.gte(1), z.lte(5));
@@ -80,7 +80,7 @@ const dailySuggestionSchema: z.ZodMiniType<DailySuggestion> = z.object({
   shownOutfitIds: strings,
 });
 
-const settingsSchema: z.ZodMiniType<Settings> = z.object({
+const settingsFields = {
   unit: z.enum(['C', 'F']),
   manualCity: z.nullable(z.object({ name: z.string(), lat: z.number(), lon: z.number() })),
   notifyTime: z.iso.time({ precision: -1 }),
@@ -90,7 +90,20 @@ const settingsSchema: z.ZodMiniType<Settings> = z.object({
   defaultOccasion: z.enum(OCCASIONS),
   warmthOffset: z.literal([-1, 0, 1]),
   hasCompletedOnboarding: z.boolean(),
-});
+} satisfies { [Name in keyof Settings]: z.ZodMiniType<Settings[Name]> };
+
+/** Keeps the valid fields only, so one invalid field falls back to its default without resetting the others. */
+const settingsSchema: z.ZodMiniType<Partial<Settings>> = z.pipe(
+  z.record(z.string(), z.unknown()),
+  z.transform((record) =>
+    Object.fromEntries(
+      Object.entries(settingsFields).flatMap(([name, schema]) => {
+        const result = schema.safeParse(record[name]);
+        return result.success ? [[name, result.data]] : [];
+      }),
+    ),
+  ),
+);
 
 const entitlementSchema: z.ZodMiniType<CachedEntitlement> = z.object({
   isPremium: z.boolean(),
@@ -136,3 +149,10 @@ export const SINGLETON_SCHEMAS = {
   weatherSnapshot: z.nullable(weatherSnapshotSchema),
   notificationTimes: z.array(timestamp),
 } satisfies Record<keyof Singletons, z.ZodMiniType>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as (keyof Collections)[];
+export const SINGLETON_NAMES = Object.keys(SINGLETON_SCHEMAS) as (keyof Singletons)[];
+
+export const RECORD_SCHEMAS = { ...COLLECTION_SCHEMAS, ...SINGLETON_SCHEMAS };
+export type RecordName = keyof typeof RECORD_SCHEMAS;
+export type ParsedRecord<Name extends RecordName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { readStoredData, writeChangedRecords, type LoadResult } from '../storage/repository';
+import { createRepository, type LoadResult } from '../storage/repository';
 import type { StoredData } from '../types/storedData';
 
 /** The in-memory copy of what is stored. It has no `setState`: every change goes through `update`. */
@@ -13,10 +13,13 @@ export interface DataStore extends Pick<StoreApi<StoredData>, 'getState' | 'getI
    * When the write fails, the promise rejects and the state is unchanged.
    */
   update(getChanges: (data: StoredData) => Partial<StoredData>): Promise<void>;
+  /** Deletes the copies of unreadable records. */
+  clearQuarantine(): Promise<void>;
 }
 
 export function createDataStore(storage: KeyValueStorage, defaults: StoredData): DataStore {
   const { setState, ...store } = createStore<StoredData>(() => defaults);
+  const repository = createRepository(storage);
   let isLoaded = false;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -30,7 +33,7 @@ export function createDataStore(storage: KeyValueStorage, defaults: StoredData):
     ...store,
     load: () =>
       enqueueTask(async () => {
-        const result = await readStoredData(storage, defaults);
+        const result = await repository.load(defaults);
         isLoaded = true;
         setState(result.data);
         return result;
@@ -40,8 +43,9 @@ export function createDataStore(storage: KeyValueStorage, defaults: StoredData):
         if (!isLoaded) throw new Error('DataStore.update was called before DataStore.load succeeded');
         const previous = store.getState();
         const next = { ...previous, ...getChanges(previous) };
-        await writeChangedRecords(storage, previous, next);
+        await repository.save(previous, next);
         setState(next);
       }),
+    clearQuarantine: () => enqueueTask(repository.clearQuarantine),
   };
 }

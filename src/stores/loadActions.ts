@@ -1,12 +1,59 @@
+import { getReferencedImagePaths, pruneSuggestions, repairReferences } from '../domain/maintenance';
+import type { LoadResult } from '../storage/repository';
+import { getRecordName, getStorageKey } from '../storage/rows';
 import type { AppContext } from './appContext';
+import { getToday } from './clockActions';
+import { removeImageFiles } from './itemActions';
 
-/** Loads the stored data and reports the outcome in `session.loadStatus`. Never rejects. */
-export async function loadData({ data, session }: AppContext): Promise<void> {
-  session.setState({ loadStatus: 'loading' });
+const runningLoads = new WeakMap<AppContext, Promise<void>>();
+
+/** An unreadable record may be the only reference to an image. */
+function canIdentifyOrphans({ unreadableKeys, quarantinedKeys }: LoadResult): boolean {
+  const quarantinedNames = [...quarantinedKeys].map(getRecordName);
+  return (
+    unreadableKeys.length === 0 && !quarantinedNames.some((name) => name === 'items' || name === 'drafts')
+  );
+}
+
+async function removeOrphanImages(app: AppContext): Promise<void> {
+  const fileNames = await app.services.images.listFileNames();
+  const referencedPaths = getReferencedImagePaths(app.data.getState());
+  await removeImageFiles(
+    app,
+    fileNames.filter((fileName) => !referencedPaths.has(fileName)),
+  );
+}
+
+async function runMaintenance(app: AppContext, result: LoadResult): Promise<void> {
+  // Orphans go first, because that frees space for the writes below on a full disk.
+  if (canIdentifyOrphans(result)) await removeOrphanImages(app);
+  await app.data.update((data) =>
+    pruneSuggestions(
+      repairReferences(data, (name, id) => result.quarantinedKeys.has(getStorageKey(name, id))),
+      getToday(app),
+    ),
+  );
+}
+
+async function runLoad(app: AppContext): Promise<void> {
+  app.session.setState({ loadStatus: 'loading' });
   try {
-    const { unreadableKeys } = await data.load();
-    session.setState({ loadStatus: 'ready', quarantinedRecordCount: unreadableKeys.length });
+    const result = await app.data.load();
+    // It ends before `ready`, so no photo is being added yet. After a failure, the next start repeats it.
+    await runMaintenance(app, result).catch(() => undefined);
+    app.session.setState({ loadStatus: 'ready', quarantinedRecordCount: result.unreadableKeys.length });
   } catch {
-    session.setState({ loadStatus: 'failed' });
+    app.session.setState({ loadStatus: 'failed' });
   }
+}
+
+/**
+ * Loads the stored data and reports the outcome in `session.loadStatus`. Never rejects.
+ * The screens and the background task can both call it: they share one load, and after a success it does nothing.
+ */
+export async function loadData(app: AppContext): Promise<void> {
+  if (app.session.getState().loadStatus === 'ready') return;
+  const load = runningLoads.get(app) ?? runLoad(app).finally(() => runningLoads.delete(app));
+  runningLoads.set(app, load);
+  await load;
 }
