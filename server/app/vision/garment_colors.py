@@ -1,0 +1,69 @@
+"""Chooses a garment's colors from its pixel clusters and the model's color family.
+
+Pixels give the shade, but depend on the light. The model names the family as a person would, so
+the main color is moved toward that family until it has the right name.
+"""
+
+import numpy as np
+
+from app.colors import (
+    NAMED_COLORS,
+    ColorFamily,
+    convert_oklab_to_hex,
+    find_named_color,
+    get_anchor_coordinates,
+)
+from app.vision.arrays import FloatArray
+from app.vision.color_clusters import ColorCluster
+from app.vision.labels import COLOR_FAMILIES, MULTICOLOR_INDEX
+
+MAX_COLOR_COUNT = 3
+MIN_CLUSTER_SHARE = 0.15
+MIN_MULTICOLOR_CLUSTER_SHARE = 0.08
+MULTICOLOR_PROBABILITY = 0.4
+# Standard deviations, in OKLab, of the error that lighting causes in L, a and b.
+LIGHTING_ERROR = np.array([0.2, 0.05, 0.06])
+CORRECTION_FRACTIONS = (0.0, 0.3, 0.45, 0.6, 0.8, 1.0)
+# White shows a color cast more than any other family, and has the least variation in shade.
+WHITE_CORRECTION_FRACTIONS = (0.75, 1.0)
+
+_FAMILY_INDEX_BY_ANCHOR = [COLOR_FAMILIES.index(color.family) for color in NAMED_COLORS]
+
+
+def choose_main_color(
+    clusters: list[ColorCluster], family_probabilities: FloatArray
+) -> tuple[int, int]:
+    """Return the indices of the most probable pair of a cluster and a palette anchor."""
+    differences = np.array([cluster.oklab - get_anchor_coordinates() for cluster in clusters])
+    log_likelihoods = (
+        np.log([[cluster.share] for cluster in clusters])
+        + np.log(family_probabilities[_FAMILY_INDEX_BY_ANCHOR] + 1e-6)
+        - 0.5 * ((differences / LIGHTING_ERROR) ** 2).sum(axis=2)
+    )
+    return divmod(int(log_likelihoods.argmax()), len(NAMED_COLORS))
+
+
+def correct_toward_anchor(oklab: FloatArray, anchor_index: int) -> str:
+    """Return the hex of `oklab`, moved toward the anchor until it is in the anchor's family."""
+    family = NAMED_COLORS[anchor_index].family
+    direction = get_anchor_coordinates()[anchor_index] - oklab
+    fractions = WHITE_CORRECTION_FRACTIONS if family is ColorFamily.WHITE else CORRECTION_FRACTIONS
+    candidates = (convert_oklab_to_hex(oklab + fraction * direction) for fraction in fractions)
+    return next(color for color in candidates if find_named_color(color).family is family)
+
+
+def choose_garment_colors(
+    clusters: list[ColorCluster], family_probabilities: FloatArray
+) -> list[str]:
+    """Return one to three `#RRGGBB` colors of different families, main color first."""
+    is_multicolor = family_probabilities[MULTICOLOR_INDEX] > MULTICOLOR_PROBABILITY
+    min_share = MIN_MULTICOLOR_CLUSTER_SHARE if is_multicolor else MIN_CLUSTER_SHARE
+    clusters = [cluster for cluster in clusters if cluster.share >= min_share]
+    cluster_index, anchor_index = choose_main_color(clusters, family_probabilities)
+    main_color = correct_toward_anchor(clusters.pop(cluster_index).oklab, anchor_index)
+
+    color_by_family = {find_named_color(main_color).family: main_color}
+    for cluster in clusters:
+        color = convert_oklab_to_hex(cluster.oklab)
+        color_by_family.setdefault(find_named_color(color).family, color)
+    return list(color_by_family.values())[:MAX_COLOR_COUNT]

@@ -1,0 +1,3 @@
+from training.cli import run_training
+
+run_training()

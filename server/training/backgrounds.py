@@ -1,0 +1,109 @@
+"""Synthetic backgrounds for composites, and scenes that contain no garment."""
+
+from collections.abc import Sequence
+from pathlib import Path
+
+import cv2
+import numpy as np
+from numpy.random import Generator
+
+from app.vision.arrays import ByteArray
+from training.dataset import LabeledPhoto, read_mask, read_rgb
+
+MIN_PATCH_RADIUS = 44
+MAX_PATCH_COUNT = 2500
+
+
+def crop_largest_square(photo: ByteArray, region: ByteArray) -> ByteArray | None:
+    """Return the largest square of `photo` inside `region`, or None if it is too small."""
+    padded_region = np.pad(region, 1)
+    distances = cv2.distanceTransform(padded_region, cv2.DIST_C, 3)[1:-1, 1:-1]
+    _, max_distance, _, (x, y) = cv2.minMaxLoc(distances)
+    radius = int(max_distance) - 6
+    if radius < MIN_PATCH_RADIUS:
+        return None
+    return photo[y - radius : y + radius, x - radius : x + radius].copy()
+
+
+def shift_hue(image: ByteArray, rng: Generator) -> ByteArray:
+    mixing_matrix = np.eye(3)[rng.permutation(3)] * rng.uniform(0.75, 1.25, (3, 1))
+    return cv2.transform(image, mixing_matrix)
+
+
+def tile_patch(patch: ByteArray, size: int, rng: Generator) -> ByteArray:
+    """Mirror-tile `patch` over a square of `size` px, with a random rotation and scale."""
+    scale = size / max(patch.shape[0], 200) * rng.uniform(0.7, 1.8)
+    angle = rng.uniform(0, 360) if rng.random() < 0.5 else 90 * rng.integers(4) + rng.normal(0, 4)
+    center = rng.uniform(0, patch.shape[0], 2).tolist()
+    matrix = cv2.getRotationMatrix2D(center, float(angle), scale)
+    return cv2.warpAffine(patch, matrix, (size, size), borderMode=cv2.BORDER_REFLECT)
+
+
+def draw_shape_mask(size: int, center: Sequence[float], extent: float, rng: Generator) -> ByteArray:
+    """Draw a rectangle or an ellipse. `center` and `extent` are fractions of `size`."""
+    mask = np.zeros((size, size), np.uint8)
+    box = (
+        (center[0] * size, center[1] * size),
+        (size * extent * rng.uniform(0.6, 1.2), size * extent * rng.uniform(0.6, 1.2)),
+        rng.normal(0, 15),
+    )
+    if rng.random() < 0.7:
+        cv2.fillConvexPoly(mask, cv2.boxPoints(box).astype(np.int32), 255)
+    else:
+        cv2.ellipse(mask, box, 255, cv2.FILLED)
+    return mask
+
+
+class BackgroundGenerator:
+    """Combines textures, floors cropped from photos, and fabrics that resemble bed sheets."""
+
+    def __init__(self, photos: Sequence[LabeledPhoto], texture_paths: Sequence[Path]) -> None:
+        self.textures = [read_rgb(path) for path in texture_paths]
+        self.floors: list[ByteArray] = []
+        self.fabrics: list[ByteArray] = []
+        for photo in photos[:MAX_PATCH_COUNT]:
+            pixels, mask = read_rgb(photo.photo_path), read_mask(photo.mask_path)
+            if (floor := crop_largest_square(pixels, ~mask)) is not None:
+                self.floors.append(floor)
+            if (fabric := crop_largest_square(pixels, mask)) is not None:
+                self.fabrics.append(fabric)
+
+    def draw_surface(self, size: int, rng: Generator) -> ByteArray:
+        sources = (self.textures, self.floors, self.fabrics)
+        patches = sources[rng.choice(3, p=(0.35, 0.4, 0.25))] or self.textures
+        surface = tile_patch(patches[rng.integers(len(patches))], size, rng)
+        return shift_hue(surface, rng) if rng.random() < 0.3 else surface
+
+    def draw_background(self, size: int, rng: Generator) -> ByteArray:
+        if rng.random() < 0.12:
+            gray_level = rng.choice(
+                (0, 255, 255, int(rng.integers(256)), int(rng.integers(225, 256)))
+            )
+            return np.full((size, size, 3), gray_level, np.uint8)
+        background = self.draw_surface(size, rng)
+        if rng.random() < 0.35:
+            rug_mask = draw_shape_mask(size, rng.normal(0.5, 0.15, 2).tolist(), 1.15, rng)
+            cv2.copyTo(self.draw_surface(size, rng), rug_mask, background)
+        for _ in range(rng.choice((0, 0, 0, 1, 2))):
+            edge_position = rng.permutation([rng.random(), float(rng.integers(2))]).tolist()
+            clutter_mask = draw_shape_mask(size, edge_position, rng.uniform(0.1, 0.4), rng)
+            cv2.copyTo(self.draw_surface(size, rng), clutter_mask, background)
+        return background
+
+    def draw_empty_scene(self, size: int, rng: Generator) -> ByteArray:
+        """Draw a bare surface, a collage of objects, or a page of text."""
+        scene = self.draw_background(size, rng)
+        variant = rng.random()
+        if variant < 0.4:
+            for _ in range(rng.choice((1, 2, 4, 8))):
+                center = rng.uniform(0.2, 0.8, 2).tolist()
+                shape_mask = draw_shape_mask(size, center, rng.uniform(0.1, 0.6), rng)
+                texture = tile_patch(self.textures[rng.integers(len(self.textures))], size, rng)
+                flat_color = np.full_like(scene, rng.integers(0, 256, 3))
+                cv2.copyTo(texture if rng.random() < 0.5 else flat_color, shape_mask, scene)
+        elif variant < 0.5:
+            ink_color = rng.integers(0, 256, 3).tolist()
+            for y in range(size // 8, size, int(rng.integers(14, 50))):
+                text = "".join(map(chr, rng.integers(48, 123, rng.integers(5, 40))))
+                cv2.putText(scene, text, (size // 12, y), cv2.FONT_HERSHEY_SIMPLEX, 0.5, ink_color)
+        return scene

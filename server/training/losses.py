@@ -1,0 +1,42 @@
+"""Loss terms of `GarmentNetwork`."""
+
+import torch
+from torch import Tensor
+from torch.nn import functional
+
+from app.vision.labels import CATEGORY_BY_TYPE_NAME, NO_GARMENT_INDEX, TYPE_NAMES_BY_CATEGORY
+from training.samples import MISSING_LABEL
+
+_CATEGORIES = list(TYPE_NAMES_BY_CATEGORY)
+CATEGORY_INDEX_BY_TYPE = torch.tensor(
+    [*map(_CATEGORIES.index, CATEGORY_BY_TYPE_NAME.values()), len(_CATEGORIES)]
+)
+
+
+def compute_mask_loss(logits: Tensor, targets: Tensor, sample_weights: Tensor) -> Tensor:
+    """Cross-entropy plus soft IoU, which gives small garments as much weight as large ones."""
+    axes = (1, 2, 3)
+    cross_entropy = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none")
+    probabilities = logits.sigmoid()
+    intersection = (probabilities * targets).mean(axes)
+    union = (probabilities + targets).mean(axes) - intersection
+    iou_loss = 1 - (intersection + 0.01) / (union + 0.01)
+    return ((cross_entropy.mean(axes) + iou_loss) * sample_weights).mean()
+
+
+def compute_class_loss(logits: Tensor, targets: Tensor) -> Tensor:
+    """Smoothed cross-entropy, summed over labeled samples and divided by the batch size."""
+    total = functional.cross_entropy(
+        logits, targets, ignore_index=MISSING_LABEL, label_smoothing=0.08, reduction="sum"
+    )
+    return total / len(targets)
+
+
+def compute_category_loss(type_logits: Tensor, type_targets: Tensor) -> Tensor:
+    """Negative log of the right category's probability, or any garment's when it is unlabeled."""
+    is_labeled = (type_targets != MISSING_LABEL)[:, None]
+    target_categories = CATEGORY_INDEX_BY_TYPE[type_targets.clamp(min=0)]
+    is_same_category = target_categories[:, None] == CATEGORY_INDEX_BY_TYPE
+    is_garment = torch.arange(type_logits.shape[1]) != NO_GARMENT_INDEX
+    is_accepted = torch.where(is_labeled, is_same_category, is_garment)
+    return -(type_logits.softmax(1) * is_accepted).sum(1).clamp(min=1e-8).log().mean()

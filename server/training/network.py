@@ -1,0 +1,93 @@
+"""The network that predicts a coarse mask, the garment type and the color family."""
+
+from typing import NamedTuple
+
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from app.vision.labels import COLOR_CLASS_COUNT, TYPE_CLASS_COUNT
+from training.backbone import MobileNetV3, build_normalized_conv
+
+IMAGENET_MEAN = (0.485, 0.456, 0.406)
+IMAGENET_STANDARD_DEVIATION = (0.229, 0.224, 0.225)
+MASK_STRIDE = 2
+
+
+class Prediction(NamedTuple):
+    mask_logits: Tensor
+    type_logits: Tensor
+    color_logits: Tensor
+
+
+def normalize_images(images: Tensor) -> Tensor:
+    """Convert uint8 (N, H, W, 3) images to normalized (N, 3, H, W) floats."""
+    mean = torch.tensor(IMAGENET_MEAN).view(1, 3, 1, 1) * 255
+    deviation = torch.tensor(IMAGENET_STANDARD_DEVIATION).view(1, 3, 1, 1) * 255
+    return (images.permute(0, 3, 1, 2).float() - mean) / deviation
+
+
+def pool_weighted(features: Tensor, weights: Tensor) -> Tensor:
+    weights = functional.avg_pool2d(weights, weights.shape[-1] // features.shape[-1])
+    return (features * weights).mean((2, 3)) / (weights.mean((2, 3)) + 1e-3)
+
+
+class DecoderStage(nn.Module):
+    def __init__(self, coarse_channels: int, skip_channels: int, channels: int) -> None:
+        super().__init__()
+        self.coarse = nn.Conv2d(coarse_channels, channels, 1, bias=False)
+        self.skip = nn.Sequential(*build_normalized_conv(skip_channels, channels, 1))
+        self.mix = nn.Sequential(
+            nn.ReLU(inplace=True), *build_normalized_conv(channels, channels, 3), nn.ReLU()
+        )
+
+    def forward(self, coarse: Tensor, skip: Tensor) -> Tensor:
+        upsampled = functional.interpolate(self.coarse(coarse), scale_factor=2, mode="bilinear")
+        output: Tensor = self.mix(upsampled + self.skip(skip))
+        return output
+
+
+class GarmentNetwork(nn.Module):
+    def __init__(self) -> None:
+        super().__init__()
+        self.backbone = MobileNetV3()
+        self.bottleneck = nn.Sequential(*build_normalized_conv(960, 96, 1))
+        self.context = nn.Linear(960, 96)
+        self.stride_16 = DecoderStage(96, 112, 64)
+        self.stride_8 = DecoderStage(64, 40, 32)
+        self.stride_4 = DecoderStage(32, 24, 16)
+        self.mask_head = nn.Sequential(nn.Conv2d(16, 4, 3, padding=1), nn.PixelShuffle(2))
+        self.type_head = nn.Sequential(nn.Dropout(0.3), nn.Linear(1280, TYPE_CLASS_COUNT))
+        # ImageNet features are largely invariant to color, so the head also sees raw pixels.
+        self.pixel_encoder = nn.Sequential(
+            nn.Conv2d(3, 32, 1), nn.ReLU(inplace=True), *build_normalized_conv(32, 64, 1), nn.ReLU()
+        )
+        self.color_head = nn.Sequential(
+            nn.Linear(64 + 64 + 40 + 112, 192),
+            nn.BatchNorm1d(192),
+            nn.ReLU(inplace=True),
+            nn.Dropout(0.2),
+            nn.Linear(192, COLOR_CLASS_COUNT),
+        )
+
+    def forward(self, images: Tensor) -> Prediction:
+        """Predict from normalized square `images` whose side is a multiple of 32."""
+        features = self.backbone(images)
+        deep_features = self.backbone.conv(features[15])
+        context = self.context(deep_features.mean((2, 3)))[:, :, None, None]
+        decoded = functional.relu(self.bottleneck(deep_features) + context)
+        decoded = self.stride_16(decoded, features[12])
+        decoded = self.stride_8(decoded, features[6])
+        mask_logits = self.mask_head(self.stride_4(decoded, features[3]))
+
+        mask = mask_logits.detach().sigmoid()
+        embedding = self.backbone.classifier(pool_weighted(deep_features, mask + 0.1))
+        pixels = self.pixel_encoder(functional.avg_pool2d(images, 8))
+        color_features = [
+            pool_weighted(pixels, mask),
+            pool_weighted(pixels, 1 - mask),
+            pool_weighted(features[6], mask),
+            pool_weighted(features[12], mask),
+        ]
+        color_logits = self.color_head(torch.cat(color_features, dim=1))
+        return Prediction(mask_logits, self.type_head(embedding), color_logits)
