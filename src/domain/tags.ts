@@ -2,6 +2,7 @@ import { normalizeSearchText } from './text';
 
 const MAX_TAG_LENGTH = 30;
 const MAX_TAG_COUNT = 12;
+const TAG_SUGGESTION_COUNT = 6;
 
 /** `error` is shown to the user. */
 export type ParsedTags = { tags: string[]; error?: undefined } | { error: string };
@@ -29,4 +30,17 @@ export function addTags(tags: readonly string[], text: string, closetTags: reado
     updatedTags.push(closetTags.find(isSameTag) ?? typedTag);
   }
   return { tags: updatedTags };
+}
+
+/** Returns the first of `closetTags` that contain the typed `text` and are not in `tags`. */
+export function getTagSuggestions(
+  tags: readonly string[],
+  text: string,
+  closetTags: readonly string[],
+): string[] {
+  if (tags.length >= MAX_TAG_COUNT) return [];
+  const query = normalizeSearchText(text);
+  return closetTags
+    .filter((tag) => !tags.includes(tag) && normalizeSearchText(tag).includes(query))
+    .slice(0, TAG_SUGGESTION_COUNT);
 }

@@ -50,6 +50,10 @@ export async function addDrafts(app: AppContext, photos: readonly PickedPhoto[])
   }
 }
 
+export function clearFailedImports(app: AppContext): void {
+  app.analysis.setState({ failedImportCount: 0 });
+}
+
 /** Moves the drafts that fit to the closet. The limit is read inside the update, so two calls cannot pass it. */
 export async function saveDrafts(app: AppContext, draftIds: readonly string[]): Promise<SaveDraftsResult> {
   let result = { savedCount: 0, overLimitCount: 0 };

@@ -1,0 +1,87 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FREE_ITEM_LIMIT } from '../../domain/limits';
+import { formatCount } from '../../domain/text';
+import { useAnalysis, useWaitReason } from '../../hooks/useAnalysisStatus';
+import { usePaywall } from '../../hooks/usePaywall';
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { WaitBanner } from '../itemForm/WaitBanner';
+
+interface BatchStatusProps {
+  photoCount: number;
+  analyzedCount: number;
+  overLimitCount: number;
+}
+
+/** The progress bar of a bulk add, and what keeps any of its photos out of the closet. */
+export function BatchStatus({ photoCount, analyzedCount, overLimitCount }: BatchStatusProps): ReactElement {
+  const styles = useStyles();
+  const openPaywall = usePaywall();
+  const waitReason = useWaitReason();
+  const failedImportCount = useAnalysis((state) => state.failedImportCount);
+  const isComplete = analyzedCount === photoCount;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.summary}>
+        <AppText variant="bodyStrong">{`${analyzedCount} of ${photoCount} ready`}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          Tap a photo to edit it
+        </AppText>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Photos ready"
+        aria-valuemin={0}
+        aria-valuemax={photoCount}
+        aria-valuenow={analyzedCount}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${(100 * analyzedCount) / photoCount}%` }]} />
+      </View>
+      {waitReason && !isComplete && <WaitBanner reason={waitReason} />}
+      {failedImportCount > 0 && (
+        <Banner
+          icon={CircleAlert}
+          tone="neutral"
+          title={`Couldn't add ${formatCount(failedImportCount, 'photo')}.`}
+          message="A file may be damaged, or your phone may be out of space."
+        />
+      )}
+      {overLimitCount > 0 && (
+        <Banner
+          icon={Lock}
+          title={`${formatCount(overLimitCount, 'photo')} won't fit.`}
+          message={`The free closet holds ${FREE_ITEM_LIMIT} items.`}
+          action={{ label: 'Upgrade', onPress: () => openPaywall('itemLimit') }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  track: {
+    height: 8,
+    marginBottom: SPACING.xs,
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+  },
+  bar: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.textPrimary },
+}));

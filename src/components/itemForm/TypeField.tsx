@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+
+import { getTypeSuggestions } from '../../domain/itemEdits';
+import { capitalizeFirst } from '../../domain/text';
+import type { ItemFormState } from '../../hooks/useItemForm';
+import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
+import { Sheet } from '../common/Sheet';
+import { TypePicker } from './TypePicker';
+
+export function TypeField({ form }: { form: ItemFormState }): ReactElement {
+  const { storedItem, editedItem, editFields } = form;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const suggestions = getTypeSuggestions(storedItem, editedItem);
+
+  function selectType(type: string): void {
+    setIsPickerOpen(false);
+    if (type !== editedItem.type) editFields({ type });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        {suggestions.map((type) => (
+          <Chip
+            key={type}
+            label={capitalizeFirst(type)}
+            isSelected={type === editedItem.type}
+            onPress={() => selectType(type)}
+          />
+        ))}
+        <Chip
+          role="button"
+          label={suggestions.length > 0 ? 'More…' : 'Choose a type…'}
+          accessibilityLabel={suggestions.length > 0 ? 'More types' : 'Choose a type'}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ChipRow>
+      {isPickerOpen && (
+        <Sheet title="Type" isFullHeight onClose={() => setIsPickerOpen(false)}>
+          <TypePicker item={editedItem} onSelect={selectType} />
+        </Sheet>
+      )}
+    </>
+  );
+}

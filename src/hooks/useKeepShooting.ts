@@ -1,0 +1,16 @@
+import { addDrafts } from '../stores/draftActions';
+import { useApp } from './useApp';
+import { usePhotoPicker } from './usePhotoPicker';
+
+/** Returns a function that reopens the camera after each photo until the user cancels, and adds each as a draft. */
+export function useKeepShooting(): () => Promise<void> {
+  const app = useApp();
+  const picker = usePhotoPicker();
+  return async function keepShooting() {
+    let photos = await picker.pickFromCamera();
+    while (photos.length > 0) {
+      void addDrafts(app, photos);
+      photos = await picker.pickFromCamera();
+    }
+  };
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { StackHeader } from '../components/common/Headers';
+import { Screen } from '../components/common/Screen';
+import { ItemForm } from '../components/itemForm/ItemForm';
+import { findItemOrDraft } from '../domain/drafts';
+import { useData } from '../hooks/useApp';
+import { useDiscardWarning } from '../hooks/useDiscardWarning';
+import { useItemForm } from '../hooks/useItemForm';
+import { playSuccessHaptic } from '../services/haptics';
+import type { Item } from '../types/item';
+import type { StackScreenProps } from '../types/navigation';
+
+const header = <StackHeader title="Edit item" isModal />;
+
+function ItemEditor({ item }: { item: Item }): ReactElement {
+  const navigation = useNavigation();
+  const form = useItemForm(item);
+  const allowLeaving = useDiscardWarning({ hasChanges: form.hasChanges });
+
+  async function saveAndClose(): Promise<void> {
+    if (!(await form.saveChanges())) return;
+    playSuccessHaptic();
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={header}
+      footer={<Button label="Save changes" isLoading={form.isSaving} onPress={saveAndClose} />}
+    >
+      <ItemForm form={form} onReplacePhoto={(replacement) => form.setPhotoEdits({ replacement })} />
+    </Screen>
+  );
+}
+
+/** Edits a closet item, or a draft of a bulk add. */
+export function EditItemScreen({ route }: StackScreenProps<'EditItem'>): ReactElement {
+  const item = useData((data) => findItemOrDraft(data, route.params.itemId));
+  if (item) return <ItemEditor item={item} />;
+  return (
+    <Screen header={header}>
+      <EmptyState icon={SearchX} title="This item is gone" message="It's no longer in your closet." />
+    </Screen>
+  );
+}
