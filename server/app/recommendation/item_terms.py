@@ -1,0 +1,79 @@
+"""Score terms of one item. 0 is ideal, and -1 is about one step of warmth off the target."""
+
+from app.catalog import Category, Occasion
+from app.recommendation.day import Day
+from app.schemas.suggest import CandidateItem
+
+RESTED_DAY_COUNT = 21
+OPEN_SHOE_TYPES = frozenset({"sandals", "slippers"})
+PRECIPITATION_SCORES = {
+    "boots": 0.6,
+    "heels": -0.6,
+    "flats": -0.8,
+    "shorts": -0.3,
+    "blazer": -1.5,
+    "vest": -2.0,
+}
+PREFERRED_FORMALITY = {
+    Occasion.EVERYDAY: (1, 4),
+    Occasion.WORK: (3, 5),
+    Occasion.SPORTS: (1, 2),
+    Occasion.DATE: (3, 4),
+    Occasion.PARTY: (4, 5),
+}
+
+
+def score_warmth(item: CandidateItem, day: Day) -> float:
+    if item.category is not Category.OUTERWEAR:
+        return -0.4 * abs(item.warmth - day.target_warmth)
+    if day.is_cold:
+        return -0.8 * abs(item.warmth - day.outerwear_target_warmth)
+    # Only rain or style calls for this layer, so the lightest is best.
+    return -2.0 * max(0, item.warmth - 3) - 0.2 * (item.warmth - 1)
+
+
+def score_precipitation(item: CandidateItem, day: Day) -> float:
+    return PRECIPITATION_SCORES.get(item.type, 0) if day.is_wet else 0
+
+
+def score_bare_legs(item: CandidateItem, day: Day) -> float:
+    return -1.5 if item.type == "shorts" and day.is_cold else 0
+
+
+def score_occasion(item: CandidateItem, day: Day) -> float:
+    minimum, maximum = PREFERRED_FORMALITY[day.occasion]
+    return -1.0 * max(0, minimum - item.formality, item.formality - maximum)
+
+
+def score_recency(item: CandidateItem) -> float:
+    """Penalize recent use: sharply in the first days, then fading over `RESTED_DAY_COUNT`."""
+    day_count = item.days_since_last_use
+    if day_count is None or day_count >= RESTED_DAY_COUNT:
+        return 0
+    # People repeat shoes and coats more readily than the garments next to the skin.
+    weight = 1.0 if item.category in (Category.TOP, Category.BOTTOM) else 0.6
+    return -weight * (1.5 / (1 + day_count) + 1.5 * (1 - day_count / RESTED_DAY_COUNT))
+
+
+def score_favorite(item: CandidateItem) -> float:
+    return 0.4 if item.favorite else 0
+
+
+def is_unwearable(item: CandidateItem, day: Day) -> bool:
+    """Return True for slippers outdoors, and for open shoes in rain or cold."""
+    return item.type == "slippers" or (item.type in OPEN_SHOE_TYPES and (day.is_wet or day.is_cold))
+
+
+def is_previous_top(item: CandidateItem) -> bool:
+    return item.category is Category.TOP and item.days_since_last_use == 1
+
+
+def score_item(item: CandidateItem, day: Day) -> float:
+    return (
+        score_warmth(item, day)
+        + score_precipitation(item, day)
+        + score_bare_legs(item, day)
+        + score_occasion(item, day)
+        + score_recency(item)
+        + score_favorite(item)
+    )

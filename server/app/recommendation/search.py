@@ -1,0 +1,128 @@
+"""Finds the best garments for a day. The work is linear in the number of candidates."""
+
+import heapq
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass, field
+from typing import NamedTuple
+
+from app.catalog import GARMENT_TYPES, Category
+from app.recommendation.day import Day
+from app.recommendation.item_terms import is_previous_top, is_unwearable, score_item
+from app.recommendation.outfit_terms import score_garments
+from app.recommendation.pair_terms import is_forbidden_pairing, score_pair
+from app.schemas.suggest import CandidateItem
+
+SHORTLIST_SIZE = 9
+BEAM_WIDTH = 32
+BASE_CATEGORIES = (Category.TOP, Category.BOTTOM, Category.SHOES)
+
+Slots = Mapping[Category, Sequence[CandidateItem]]
+
+
+def is_one_piece(item: CandidateItem) -> bool:
+    garment_type = GARMENT_TYPES.get(item.type)
+    return item.category is Category.TOP and garment_type is not None and garment_type.is_one_piece
+
+
+@dataclass(frozen=True)
+class PartialOutfit:
+    garments: tuple[CandidateItem, ...] = ()
+    score: float = 0
+    fault_count: int = 0
+
+
+class Rank(NamedTuple):
+    """Compared field by field; the lowest wins."""
+
+    has_previous_top: bool
+    fault_count: int
+    is_excluded: bool
+    base_recency: int
+    negated_score: float
+
+
+@dataclass
+class GarmentSearch:
+    """The search of one request. `excluded_outfits` are ordered newest first."""
+
+    day: Day
+    excluded_outfits: Sequence[Sequence[CandidateItem]]
+    _excluded_garment_ids: set[frozenset[str]] = field(default_factory=set, init=False)
+    _base_recencies: dict[frozenset[str], int] = field(default_factory=dict, init=False)
+    _item_scores: dict[str, float] = field(default_factory=dict, init=False)
+    _pair_scores: dict[tuple[str, str], float] = field(default_factory=dict, init=False)
+
+    def __post_init__(self) -> None:
+        for recency, outfit in enumerate(reversed(self.excluded_outfits), start=1):
+            garments = [item for item in outfit if item.category is not Category.ACCESSORY]
+            self._excluded_garment_ids.add(frozenset(item.id for item in garments))
+            self._base_recencies[_get_base_ids(garments)] = recency
+
+    def find_best_garments(
+        self, slots: Slots, needs_outerwear: bool
+    ) -> tuple[CandidateItem, ...] | None:
+        """Return top, bottom, shoes and outerwear, or None when `slots` form no outfit."""
+        shortlists = {
+            category: self._shortlist_items(slots[category])
+            for category in (*BASE_CATEGORIES, Category.OUTERWEAR)
+        }
+        bases = heapq.nsmallest(BEAM_WIDTH, self._list_bases(shortlists), key=self._rank_outfit)
+        layered_outfits = [
+            self._add_garment(base, coat)
+            for base in bases
+            for coat in shortlists[Category.OUTERWEAR]
+        ]
+        outfits = layered_outfits if needs_outerwear else [*bases, *layered_outfits]
+        best = min(outfits, key=self._rank_outfit, default=None)
+        return best.garments if best else None
+
+    def _shortlist_items(self, items: Sequence[CandidateItem]) -> list[CandidateItem]:
+        self._item_scores.update((item.id, score_item(item, self.day)) for item in items)
+        return heapq.nsmallest(
+            SHORTLIST_SIZE,
+            items,
+            key=lambda item: (
+                is_previous_top(item),
+                is_unwearable(item, self.day),
+                -self._item_scores[item.id],
+            ),
+        )
+
+    def _list_bases(self, shortlists: Slots) -> Iterator[PartialOutfit]:
+        for top in shortlists[Category.TOP]:
+            top_only = self._add_garment(PartialOutfit(), top)
+            clothes = (
+                [top_only]
+                if is_one_piece(top)
+                else [self._add_garment(top_only, item) for item in shortlists[Category.BOTTOM]]
+            )
+            for outfit in clothes:
+                for shoes in shortlists[Category.SHOES]:
+                    yield self._add_garment(outfit, shoes)
+
+    def _add_garment(self, outfit: PartialOutfit, garment: CandidateItem) -> PartialOutfit:
+        # A one-piece fills two slots, so that it competes fairly with a top and a bottom.
+        score = outfit.score + self._item_scores[garment.id] * (2 if is_one_piece(garment) else 1)
+        fault_count = outfit.fault_count + is_unwearable(garment, self.day)
+        for other in outfit.garments:
+            pair_ids = (other.id, garment.id)
+            if pair_ids not in self._pair_scores:
+                self._pair_scores[pair_ids] = score_pair(other, garment)
+            score += self._pair_scores[pair_ids]
+            fault_count += is_forbidden_pairing(other, garment)
+        return PartialOutfit((*outfit.garments, garment), score, fault_count)
+
+    def _rank_outfit(self, outfit: PartialOutfit) -> Rank:
+        garments = outfit.garments
+        return Rank(
+            has_previous_top=is_previous_top(garments[0]),
+            fault_count=outfit.fault_count,
+            is_excluded=frozenset(item.id for item in garments) in self._excluded_garment_ids,
+            base_recency=self._base_recencies.get(_get_base_ids(garments), 0),
+            negated_score=-(outfit.score + score_garments(garments, self.day)),
+        )
+
+
+def _get_base_ids(garments: Sequence[CandidateItem]) -> frozenset[str]:
+    """Ignore outerwear, because a different coat does not make an outfit look new."""
+    return frozenset(item.id for item in garments if item.category in BASE_CATEGORIES)
