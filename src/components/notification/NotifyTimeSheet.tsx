@@ -1,0 +1,35 @@
+import { useContext, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { combineDateAndTime, formatClockTime } from '../../domain/dates';
+import { useApp, useData, useSession } from '../../hooks/useApp';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { updateSettings } from '../../stores/settingsActions';
+import { SPACING } from '../../styles/metrics';
+import { ColorSchemeContext } from '../../styles/theme';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+
+export function NotifyTimeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const app = useApp();
+  const { TimePicker } = app.services;
+  const colorScheme = useContext(ColorSchemeContext);
+  const runSaveAction = useSaveAction();
+  const today = useSession((session) => session.today);
+  const notifyTime = useData((data) => data.settings.notifyTime);
+  const [time, setTime] = useState(() => combineDateAndTime(today, notifyTime));
+
+  const saveTime = async (): Promise<void> => {
+    if (await runSaveAction(updateSettings(app, { notifyTime: formatClockTime(time, true) }))) onClose();
+  };
+
+  return (
+    <Sheet title="Notification time" onClose={onClose} footer={<Button label="Save" onPress={saveTime} />}>
+      <View style={styles.picker}>
+        <TimePicker time={time} onChangeTime={setTime} colorScheme={colorScheme} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignItems: 'center', paddingVertical: SPACING.sm } });

@@ -1,0 +1,6 @@
+export interface TimePickerProps {
+  /** Only the hour and minute matter. */
+  time: Date;
+  onChangeTime(time: Date): void;
+  colorScheme: 'light' | 'dark';
+}
