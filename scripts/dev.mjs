@@ -38,7 +38,7 @@ if (spawnSync(pythonPath, ['-m', 'app.database.prepare'], serverOptions).status 
 const children = [spawn(pythonPath, ['-m', 'app'], serverOptions)];
 if (!process.argv.includes('--server-only')) {
   const expoPath = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const expoArguments = [expoPath, 'start', 'dev', ...process.argv.slice(2)];
+  const expoArguments = [expoPath, 'start', 'dev', '--dev-client', ...process.argv.slice(2)];
   children.push(spawn(process.execPath, expoArguments, { stdio: 'inherit' }));
 }
 

@@ -3,9 +3,9 @@ from io import BytesIO
 
 import numpy as np
 import pytest
-from app.vision.onnx_analyzer import OnnxGarmentAnalyzer
 from PIL import Image
 
+from app.vision.onnx_analyzer import OnnxGarmentAnalyzer
 from tests.support.api_client import post_photo
 from tests.support.payloads import draw_t_shirt_photo, encode_image
 from tests.support.photo_variants import PHOTO_VARIANTS

@@ -1,7 +1,7 @@
 // Generated from server/openapi.json by `npm run generate:api`.
 
 export interface paths {
-  "/v1/analyze": {
+  '/v1/analyze': {
     parameters: {
       query?: never;
       header?: never;
@@ -14,14 +14,14 @@ export interface paths {
      * Analyze Photo
      * @description Cut out and tag the garment in a photo. The photo stays in memory for this request only.
      */
-    post: operations["analyzePhoto"];
+    post: operations['analyzePhoto'];
     delete?: never;
     options?: never;
     head?: never;
     patch?: never;
     trace?: never;
   };
-  "/v1/suggest": {
+  '/v1/suggest': {
     parameters: {
       query?: never;
       header?: never;
@@ -34,14 +34,14 @@ export interface paths {
      * Suggest Outfit
      * @description Choose an outfit from the candidate items, and give the reason.
      */
-    post: operations["suggestOutfit"];
+    post: operations['suggestOutfit'];
     delete?: never;
     options?: never;
     head?: never;
     patch?: never;
     trace?: never;
   };
-  "/health": {
+  '/health': {
     parameters: {
       query?: never;
       header?: never;
@@ -52,7 +52,7 @@ export interface paths {
      * Get Health
      * @description Report the model and the database. The status code is 200 whenever requests are served.
      */
-    get: operations["getHealth"];
+    get: operations['getHealth'];
     put?: never;
     post?: never;
     delete?: never;
@@ -75,7 +75,7 @@ export interface components {
        * @description A base64 PNG, cropped to the garment.
        */
       cutoutPng: string | null;
-      category: components["schemas"]["Category"] | null;
+      category: components['schemas']['Category'] | null;
       /** Type */
       type: string | null;
       /**
@@ -89,7 +89,7 @@ export interface components {
        */
       colors: string[];
       /** Seasons */
-      seasons: components["schemas"]["Season"][];
+      seasons: components['schemas']['Season'][];
       /** Warmth */
       warmth: number | null;
       /** Formality */
@@ -111,7 +111,7 @@ export interface components {
     CandidateItem: {
       /** Id */
       id: string;
-      category: components["schemas"]["Category"];
+      category: components['schemas']['Category'];
       /**
        * Type
        * @description A catalog type or the user's own text.
@@ -141,28 +141,28 @@ export interface components {
      * Category
      * @enum {string}
      */
-    Category: "top" | "bottom" | "shoes" | "outerwear" | "accessory";
+    Category: 'top' | 'bottom' | 'shoes' | 'outerwear' | 'accessory';
     /**
      * ErrorCode
      * @enum {string}
      */
     ErrorCode:
-      | "malformed_request"
-      | "not_found"
-      | "method_not_allowed"
-      | "request_too_large"
-      | "too_many_pixels"
-      | "unsupported_image_format"
-      | "empty_image"
-      | "corrupt_image"
-      | "invalid_request"
-      | "no_valid_outfit"
-      | "rate_limited"
-      | "internal_error"
-      | "overloaded";
+      | 'malformed_request'
+      | 'not_found'
+      | 'method_not_allowed'
+      | 'request_too_large'
+      | 'too_many_pixels'
+      | 'unsupported_image_format'
+      | 'empty_image'
+      | 'corrupt_image'
+      | 'invalid_request'
+      | 'no_valid_outfit'
+      | 'rate_limited'
+      | 'internal_error'
+      | 'overloaded';
     /** ErrorResponse */
     ErrorResponse: {
-      code: components["schemas"]["ErrorCode"];
+      code: components['schemas']['ErrorCode'];
       /** Message */
       message: string;
     };
@@ -173,35 +173,35 @@ export interface components {
        * @description `degraded` while the database is down: requests are served without a limit.
        * @enum {string}
        */
-      status: "ok" | "degraded";
+      status: 'ok' | 'degraded';
       /**
        * Model
        * @description The server listens only once the model is loaded.
        * @constant
        */
-      model: "ready";
+      model: 'ready';
       /**
        * Database
        * @enum {string}
        */
-      database: "up" | "down";
+      database: 'up' | 'down';
     };
     /**
      * Occasion
      * @enum {string}
      */
-    Occasion: "everyday" | "work" | "sports" | "date" | "party";
+    Occasion: 'everyday' | 'work' | 'sports' | 'date' | 'party';
     /**
      * Season
      * @enum {string}
      */
-    Season: "spring" | "summer" | "autumn" | "winter";
+    Season: 'spring' | 'summer' | 'autumn' | 'winter';
     /** SuggestRequest */
     SuggestRequest: {
       /** Items */
-      items: components["schemas"]["CandidateItem"][];
-      occasion: components["schemas"]["Occasion"];
-      weather: components["schemas"]["WeatherSummary"];
+      items: components['schemas']['CandidateItem'][];
+      occasion: components['schemas']['Occasion'];
+      weather: components['schemas']['WeatherSummary'];
       /**
        * Lockeditemids
        * @description Items that the outfit must contain.
@@ -274,7 +274,7 @@ export interface operations {
     };
     requestBody: {
       content: {
-        "multipart/form-data": components["schemas"]["Body_analyzePhoto"];
+        'multipart/form-data': components['schemas']['Body_analyzePhoto'];
       };
     };
     responses: {
@@ -284,7 +284,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["AnalyzeResponse"];
+          'application/json': components['schemas']['AnalyzeResponse'];
         };
       };
       /** @description malformed_request */
@@ -293,7 +293,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description request_too_large, too_many_pixels */
@@ -302,7 +302,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description unsupported_image_format */
@@ -311,7 +311,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description invalid_request, empty_image, corrupt_image */
@@ -320,18 +320,18 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description rate_limited */
       429: {
         headers: {
           /** @description Seconds to wait. */
-          "Retry-After"?: number;
+          'Retry-After'?: number;
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description internal_error */
@@ -340,18 +340,18 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description overloaded */
       503: {
         headers: {
           /** @description Seconds to wait. */
-          "Retry-After"?: number;
+          'Retry-After'?: number;
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
     };
@@ -365,7 +365,7 @@ export interface operations {
     };
     requestBody: {
       content: {
-        "application/json": components["schemas"]["SuggestRequest"];
+        'application/json': components['schemas']['SuggestRequest'];
       };
     };
     responses: {
@@ -375,7 +375,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["SuggestResponse"];
+          'application/json': components['schemas']['SuggestResponse'];
         };
       };
       /** @description malformed_request */
@@ -384,7 +384,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description request_too_large */
@@ -393,7 +393,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description invalid_request, no_valid_outfit */
@@ -402,18 +402,18 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description rate_limited */
       429: {
         headers: {
           /** @description Seconds to wait. */
-          "Retry-After"?: number;
+          'Retry-After'?: number;
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description internal_error */
@@ -422,18 +422,18 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
       /** @description overloaded */
       503: {
         headers: {
           /** @description Seconds to wait. */
-          "Retry-After"?: number;
+          'Retry-After'?: number;
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["ErrorResponse"];
+          'application/json': components['schemas']['ErrorResponse'];
         };
       };
     };
@@ -453,7 +453,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          "application/json": components["schemas"]["HealthResponse"];
+          'application/json': components['schemas']['HealthResponse'];
         };
       };
     };
