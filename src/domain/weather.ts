@@ -43,7 +43,11 @@ function getCurrentWeather(
   firstHour: HourlyForecast | undefined,
   time: Date,
 ): CurrentWeather | null {
-  if (Math.abs(time.getTime() - Date.parse(snapshot.fetchedAt)) < HOUR_MS) return snapshot;
+  if (Math.abs(time.getTime() - Date.parse(snapshot.fetchedAt)) < HOUR_MS) {
+    // `snapshot.precipProb` belongs to the clock hour of the fetch, which may have ended.
+    const hasHourEnded = firstHour && Date.parse(firstHour.time) > Date.parse(snapshot.fetchedAt);
+    return hasHourEnded ? { ...snapshot, precipProb: firstHour.precipProb } : snapshot;
+  }
   if (!firstHour) return null;
   return { ...firstHour, feelsLikeC: getFeelsLikeC(firstHour), conditions: CONDITION_LABELS[firstHour.icon] };
 }
