@@ -60,8 +60,7 @@ def decode_photo(photo: Image.Image) -> Image.Image:
     except _DECODER_ERRORS as error:
         raise _create_corruption_error() from error
 
-    image = _normalize_mode(photo)
-    image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+    image = _reduce_to_max_edge(_normalize_mode(photo))
     image = _convert_to_srgb(image, photo.info.get("icc_profile"))
     transpose = _get_transpose(photo)
     if transpose is not None:
@@ -94,6 +93,13 @@ def _normalize_mode(photo: Image.Image) -> Image.Image:
     if photo.has_transparency_data:
         return photo.convert("RGBA")
     return photo.convert(photo.mode if photo.mode in ("L", "CMYK") else "RGB")
+
+
+def _reduce_to_max_edge(image: Image.Image) -> Image.Image:
+    # `Image.thumbnail` rounds the short edge of a very narrow image to zero.
+    scale = min(1, MAX_EDGE_PIXELS / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
