@@ -14,6 +14,7 @@ function createProject(platform) {
   const preset = `jest-expo/${platform}`;
   const { transform } = require(`${preset}/jest-preset`);
   return {
+    displayName: platform,
     preset,
     roots: ['src', 'dev', 'modules', 'plugins'].map((directory) => `<rootDir>/${directory}`),
     resolver: 'react-native-worklets/jest/resolver.js',

@@ -41,6 +41,10 @@ function getSearchText(item: Item): string {
   return text;
 }
 
+export function getColorFamilies(item: Item): string[] {
+  return [...new Set(item.colors.map((hex) => findNamedColor(hex).family))];
+}
+
 export function hasStatus(item: Item, status: ClosetStatus): boolean {
   if (item.isArchived) return status === 'archived';
   if (status === 'inLaundry') return item.isInLaundry;

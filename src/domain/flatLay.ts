@@ -20,6 +20,7 @@ const CELL_GAP = 0.02;
 
 /** Returns the width and height of an image whose long edge is `size`. */
 export function getImageSize(size: number, aspectRatio: number): Size {
+  'worklet';
   return aspectRatio >= 1
     ? { width: size, height: size / aspectRatio }
     : { width: size * aspectRatio, height: size };

@@ -1,5 +1,5 @@
 import garmentTypes from '../api/generated/garmentTypes.json';
-import type { Category, Item, ItemImages, Season } from '../types/item';
+import type { Category, Item, ItemImages, Season, SourceImages } from '../types/item';
 import { findNamedColor } from './colors';
 
 export interface GarmentType {
@@ -37,11 +37,11 @@ export function describeItem(item: Pick<Item, 'category' | 'type' | 'colors'>): 
   return mainColor ? `${findNamedColor(mainColor).name} ${noun}` : noun;
 }
 
-export function showsCutout(images: ItemImages): boolean {
+export function showsCutout(images: SourceImages): boolean {
   return images.imageCutoutPath !== null && !images.prefersOriginalImage;
 }
 
-export function getDisplayedImagePath(images: ItemImages): string {
+export function getDisplayedImagePath(images: SourceImages): string {
   return (showsCutout(images) && images.imageCutoutPath) || images.imageOriginalPath;
 }
 

@@ -33,6 +33,11 @@ export interface Services {
   weather: WeatherService;
   widget: WidgetService;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Themes what the system draws for the app, such as the keyboard and pickers. */
+  setNativeColorScheme(scheme: 'light' | 'dark'): void;
   createId(): string;
   getNow(): Date;
 }
+
+/** The services that need no server address or store. */
+export type DeviceServices = Omit<Services, 'api' | 'billing' | 'weather'>;

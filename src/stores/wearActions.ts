@@ -32,3 +32,17 @@ export function unmarkOutfitWorn(app: AppContext, outfitId: string, date: LocalD
     wornOutfits.filter((worn) => worn.outfitId !== outfitId),
   );
 }
+
+/** Sets the day's outfit at `index`. An index past the end appends it, and null removes it. */
+export function setWornOutfit(
+  app: AppContext,
+  date: LocalDate,
+  index: number,
+  outfit: WornOutfit | null,
+): Promise<void> {
+  return updateWornOutfits(app, date, (wornOutfits) => [
+    ...wornOutfits.slice(0, index),
+    ...(outfit ? [outfit] : []),
+    ...wornOutfits.slice(index + 1),
+  ]);
+}

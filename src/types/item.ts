@@ -25,6 +25,8 @@ export interface ItemImages {
   prefersOriginalImage: boolean;
 }
 
+export type SourceImages = Pick<ItemImages, 'imageOriginalPath' | 'imageCutoutPath' | 'prefersOriginalImage'>;
+
 export interface Item extends ItemImages {
   id: string;
   /** Null until detection or the user sets it. */

@@ -40,4 +40,6 @@ export interface DailySuggestion {
   occasion: Occasion;
   /** Every outfit shown on this date, oldest first. Includes `outfitId`. */
   shownOutfitIds: string[];
+  /** Items that the user kept, styled or swapped in on this date. A weather change never removes them. */
+  chosenItemIds?: string[];
 }

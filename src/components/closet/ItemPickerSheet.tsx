@@ -44,7 +44,7 @@ export function ItemPickerSheet({
         )}
       </View>
       <Grid
-        key={category}
+        scrollResetKey={category}
         entries={items.filter((item) => category === null || item.category === category)}
         columnCount={3}
         renderEntry={(item) => (

@@ -17,7 +17,8 @@ interface ConfirmOptions {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for a notice that has nothing to cancel. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 }
 
@@ -62,7 +63,9 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => submitAnswer(true)}
             />
-            <Button label={cancelLabel} variant="secondary" onPress={() => submitAnswer(false)} />
+            {cancelLabel !== null && (
+              <Button label={cancelLabel} variant="secondary" onPress={() => submitAnswer(false)} />
+            )}
           </>
         );
         setDialog(

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/metrics';
@@ -14,6 +14,8 @@ interface GridProps<Entry> extends ForwardedProps<Entry> {
   columnCount: number;
   renderEntry: (entry: Entry) => ReactElement;
   bottomPadding?: number;
+  /** The grid returns to the top when this changes. */
+  scrollResetKey?: string | null;
 }
 
 const CELL_PADDING = SPACING.xs;
@@ -24,16 +26,21 @@ export function Grid<Entry extends { id: string }>({
   columnCount,
   renderEntry,
   bottomPadding = SPACING.lg,
+  scrollResetKey,
   ...listProps
 }: GridProps<Entry>): ReactElement {
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+
   return (
     <View style={styles.grid}>
       <FlashList
+        ref={listRef}
         data={entries}
         numColumns={columnCount}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
-        contentContainerStyle={{ paddingBottom: bottomPadding }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomPadding }}
         ListHeaderComponentStyle={styles.header}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

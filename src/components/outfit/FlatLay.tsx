@@ -10,9 +10,8 @@ import type { Item } from '../../types/item';
 import type { Placement } from '../../types/outfit';
 import { GarmentImage } from '../closet/GarmentImage';
 import { Touchable } from '../common/Touchable';
-import { getPlacementStyle } from './placementStyle';
+import { BOARD_SCALE, getPlacementStyle } from './placementStyle';
 
-const BOARD_SCALE = 0.94;
 const ITEM_STAGGER_MS = 50;
 
 interface FlatLayProps {

@@ -1,0 +1,40 @@
+import { test } from '@playwright/test';
+
+import { captureScreen, openApp, openTab, pressButton } from '../support/app';
+
+test('premium statistics', async ({ page }) => {
+  await openApp(page, { hasDemoCloset: true, isPremium: true });
+  await openTab(page, 'Stats');
+  await captureScreen(page, 'stats');
+
+  const lastLink = page.getByRole('button', { name: /^See all/ }).last();
+  await lastLink.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'stats-rankings');
+  await lastLink.click();
+  await captureScreen(page, 'stats-item-list');
+});
+
+test('locked statistics and paywall', async ({ page }) => {
+  // Dark mode needs premium, so these screens are always light.
+  await openApp(page, { hasDemoCloset: true, isDark: false });
+  await openTab(page, 'Stats');
+  await captureScreen(page, 'stats-locked');
+
+  await pressButton(page, 'Upgrade');
+  await captureScreen(page, 'paywall');
+
+  await page.evaluate(() => Object.assign(window.togs.billing, { purchaseStatus: 'refused' }));
+  await pressButton(page, 'Purchase');
+  await captureScreen(page, 'paywall-refused');
+  await pressButton(page, 'Close');
+
+  await page.evaluate(() => Object.assign(window.togs.billing, { plans: [] }));
+  await pressButton(page, 'Upgrade');
+  await captureScreen(page, 'paywall-unavailable');
+});
+
+test('empty statistics', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Stats');
+  await captureScreen(page, 'stats-empty');
+});

@@ -1,0 +1,47 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import type { PreviewOptions } from '../../dev/browser/previewOptions';
+
+const NOTCHED_PHONE_INSETS = { top: 54, bottom: 34 };
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
+
+function getVariant(): string {
+  return test.info().project.name.replace('screenshots-', '');
+}
+
+/** Opens the dev entry on a Tuesday morning, past onboarding unless `options` say otherwise. */
+export async function openApp(page: Page, options: Partial<PreviewOptions> = {}): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: getVariant() === 'narrow' ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS,
+  });
+  // Metro's live updates would reload the page in the middle of a test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.addInitScript(
+    (previewOptions) => {
+      window.previewOptions = previewOptions;
+    },
+    { now: '2027-01-12T08:00', isDark: getVariant() === 'dark', ...options },
+  );
+  await page.goto('/');
+  await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: 'Today' | 'Closet' | 'Outfits' | 'Stats'): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Writes output/screenshots/<variant>/<name>.png once the images have loaded. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(400);
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
+    ),
+  );
+  await page.screenshot({ path: `output/screenshots/${getVariant()}/${name}.png` });
+}

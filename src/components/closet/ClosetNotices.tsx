@@ -1,0 +1,51 @@
+import Images from 'lucide-react-native/icons/images';
+import WashingMachine from 'lucide-react-native/icons/washing-machine';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { hasStatus } from '../../domain/closetFilter';
+import { formatCount } from '../../domain/text';
+import { useApp, useData } from '../../hooks/useApp';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { updateItems } from '../../stores/itemActions';
+import { SPACING } from '../../styles/metrics';
+import type { Item } from '../../types/item';
+import { Banner } from '../common/Banner';
+
+interface ClosetNoticesProps {
+  items: readonly Item[];
+  onReviewDrafts: () => void;
+}
+
+export function ClosetNotices({ items, onReviewDrafts }: ClosetNoticesProps): ReactElement | null {
+  const app = useApp();
+  const runSave = useSaveAction();
+  const draftCount = useData((data) => data.drafts.size);
+  const laundryIds = items.filter((item) => hasStatus(item, 'inLaundry')).map((item) => item.id);
+
+  if (draftCount === 0 && laundryIds.length === 0) return null;
+  return (
+    <View style={styles.notices}>
+      {draftCount > 0 && (
+        <Banner
+          icon={Images}
+          message={`${formatCount(draftCount, 'photo')} waiting for review`}
+          action={{ label: 'Review', onPress: onReviewDrafts }}
+        />
+      )}
+      {laundryIds.length > 0 && (
+        <Banner
+          icon={WashingMachine}
+          tone="neutral"
+          message={`${formatCount(laundryIds.length, 'item')} in the wash`}
+          action={{
+            label: 'Mark all clean',
+            onPress: () => runSave(updateItems(app, laundryIds, { isInLaundry: false })),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: SPACING.sm, paddingVertical: SPACING.xs } });

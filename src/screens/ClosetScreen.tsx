@@ -1,0 +1,165 @@
+import { useIsFocused } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryChips } from '../components/closet/CategoryChips';
+import { ClosetFilterSheet } from '../components/closet/ClosetFilterSheet';
+import { ClosetNotices } from '../components/closet/ClosetNotices';
+import { FilterChips } from '../components/closet/FilterChips';
+import { ItemCount } from '../components/closet/ItemCount';
+import { ItemTile } from '../components/closet/ItemTile';
+import { SelectionActions } from '../components/closet/SelectionActions';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { ExpandingAddButton } from '../components/common/ExpandingAddButton';
+import { Grid } from '../components/common/Grid';
+import { TabHeader } from '../components/common/Headers';
+import { IconButton } from '../components/common/IconButton';
+import { useBackButton } from '../components/common/OverlayHost';
+import { Screen } from '../components/common/Screen';
+import { SearchField } from '../components/common/SearchField';
+import { EMPTY_FILTER, toggleValue } from '../domain/closetFilter';
+import { useAddItem } from '../hooks/useAddItem';
+import { useClosetView } from '../hooks/useClosetView';
+import { useOpenItem } from '../hooks/useOpenItem';
+import { playImpactHaptic } from '../services/haptics';
+import { FLOATING_BUTTON_CLEARANCE, SPACING } from '../styles/metrics';
+import type { Item } from '../types/item';
+
+export function ClosetScreen(): ReactElement {
+  const {
+    allItems,
+    matchingItems,
+    visibleItems,
+    filter,
+    category,
+    sortOrder,
+    changeFilter,
+    setCategory,
+    setSortOrder,
+  } = useClosetView();
+  const { takePhoto, choosePhotos, resumeDrafts, checkItemLimit } = useAddItem();
+  const openItem = useOpenItem();
+  const isFocused = useIsFocused();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+
+  // Only visible items count as selected, so that an action never affects an item that a filter hides.
+  const selectedItems = visibleItems.filter((item) => selectedIds.includes(item.id));
+  const isSelecting = selectedItems.length > 0;
+  const isEmpty = allItems.length === 0;
+  const clearSelection = useCallback(() => setSelectedIds([]), []);
+  const toggleSelection = useCallback((item: Item) => setSelectedIds((ids) => toggleValue(ids, item.id)), []);
+  const startSelection = useCallback((item: Item) => {
+    playImpactHaptic();
+    setSelectedIds([item.id]);
+  }, []);
+  const clearFilters = (): void => {
+    changeFilter(EMPTY_FILTER);
+    setCategory(null);
+  };
+  useBackButton(isSelecting && isFocused, clearSelection);
+
+  const header = isSelecting ? (
+    <TabHeader title={`${selectedItems.length} selected`}>
+      <IconButton icon={X} label="Cancel selection" onPress={clearSelection} />
+    </TabHeader>
+  ) : (
+    <TabHeader title="Closet">
+      <ItemCount itemCount={allItems.length} />
+      {!isEmpty && (
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Filter and sort"
+          isHighlighted={sortOrder !== 'newest'}
+          onPress={() => setIsFilterOpen(true)}
+        />
+      )}
+    </TabHeader>
+  );
+
+  const emptyState = isEmpty ? (
+    <EmptyState
+      illustrations={['striped-shirt', 'dark-jeans', 'white-sneakers']}
+      title="Your closet starts here"
+      message="Tap + and photograph your clothes on a bed, floor or hanger. Togs cuts them out and tags them for you."
+    />
+  ) : (
+    <EmptyState
+      icon={SearchX}
+      title="Nothing matches"
+      message="Try another search, or clear the filters. Archived items have their own filter."
+    >
+      <Button label="Clear filters" variant="secondary" onPress={clearFilters} />
+    </EmptyState>
+  );
+
+  return (
+    <View style={styles.root}>
+      <Screen
+        isTab
+        header={header}
+        footer={isSelecting && <SelectionActions selectedItems={selectedItems} onDone={clearSelection} />}
+      >
+        {!isEmpty && (
+          <View style={styles.controls}>
+            <SearchField
+              placeholder="Search by type, brand or tag"
+              value={filter.query}
+              onChangeText={(query) => changeFilter({ query })}
+            />
+            <View>
+              <CategoryChips items={matchingItems} selectedCategory={category} onSelect={setCategory} />
+              <FilterChips items={allItems} filter={filter} onChangeFilter={changeFilter} />
+            </View>
+          </View>
+        )}
+        <Grid
+          entries={visibleItems}
+          columnCount={3}
+          scrollResetKey={JSON.stringify([filter, category, sortOrder])}
+          bottomPadding={FLOATING_BUTTON_CLEARANCE}
+          renderEntry={(item) =>
+            isSelecting ? (
+              <ItemTile item={item} isSelected={selectedIds.includes(item.id)} onPress={toggleSelection} />
+            ) : (
+              <ItemTile item={item} onPress={openItem} onLongPress={startSelection} />
+            )
+          }
+          ListHeaderComponent={<ClosetNotices items={allItems} onReviewDrafts={resumeDrafts} />}
+          ListEmptyComponent={emptyState}
+        />
+      </Screen>
+      {!isSelecting && (
+        <ExpandingAddButton
+          onBeforeExpand={checkItemLimit}
+          choices={[
+            { label: 'Choose photos', icon: Images, onPress: choosePhotos },
+            { label: 'Take photo', icon: Camera, onPress: takePhoto },
+          ]}
+        />
+      )}
+      {isFilterOpen && (
+        <ClosetFilterSheet
+          items={allItems}
+          matchCount={visibleItems.length}
+          filter={filter}
+          sortOrder={sortOrder}
+          onChangeFilter={changeFilter}
+          onChangeSortOrder={setSortOrder}
+          onClose={() => setIsFilterOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  controls: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,124 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../components/common/AppText';
+import { Banner } from '../components/common/Banner';
+import { Button } from '../components/common/Button';
+import { StackHeader } from '../components/common/Headers';
+import { Screen } from '../components/common/Screen';
+import { Skeleton } from '../components/common/Skeleton';
+import { TextLink } from '../components/common/TextLink';
+import { PlanOption } from '../components/paywall/PlanOption';
+import { PremiumPitch } from '../components/paywall/PremiumPitch';
+import { useApp } from '../hooks/useApp';
+import { usePlans } from '../hooks/usePlans';
+import { playSuccessHaptic } from '../services/haptics';
+import { purchasePlan, restorePurchases } from '../stores/entitlementActions';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '../styles/metrics';
+import type { StackScreenProps } from '../types/navigation';
+
+const MESSAGES = {
+  cancelled: "Purchase cancelled. You haven't been charged.",
+  refused: 'The store declined the purchase. Check your payment method and try again.',
+  nothingToRestore: 'No active subscription was found for this store account.',
+  unreachable: "Couldn't reach the store. Check your connection and try again.",
+};
+
+type StoreOutcome = 'purchased' | keyof typeof MESSAGES;
+
+export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactElement {
+  const app = useApp();
+  const { plansState, reloadPlans } = usePlans();
+  const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
+  const [message, setMessage] = useState<string | null>(null);
+  const [isBusy, setIsBusy] = useState(false);
+  // State updates too late to stop a double tap.
+  const isRequestRunning = useRef(false);
+
+  const plans = plansState.status === 'ready' ? plansState.plans : [];
+  const selectedPlan = plans.find((plan) => plan.id === chosenPlanId) ?? plans[0];
+  const monthlyPlan = plans.find((plan) => plan.period === 'month');
+
+  const runStoreRequest = async (sendRequest: () => Promise<StoreOutcome>): Promise<void> => {
+    if (isRequestRunning.current) return;
+    isRequestRunning.current = true;
+    setIsBusy(true);
+    const outcome = await sendRequest().catch((): StoreOutcome => 'unreachable');
+    isRequestRunning.current = false;
+    setIsBusy(false);
+    if (outcome !== 'purchased') return setMessage(MESSAGES[outcome]);
+
+    playSuccessHaptic();
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    app.session.getState().actionAfterPurchase?.();
+  };
+  const restorePlan = (): Promise<void> =>
+    runStoreRequest(async () => ((await restorePurchases(app)) ? 'purchased' : 'nothingToRestore'));
+
+  return (
+    <Screen isScrollable header={<StackHeader isModal />}>
+      <PremiumPitch reason={route.params.reason} />
+      <View style={styles.offer}>
+        {plansState.status === 'loading' && (
+          <>
+            <Skeleton style={styles.planSkeleton} />
+            <Skeleton style={styles.planSkeleton} />
+            <Skeleton style={styles.buttonSkeleton} />
+          </>
+        )}
+        {plansState.status === 'failed' && (
+          <Banner
+            icon={CircleAlert}
+            tone="neutral"
+            message={MESSAGES.unreachable}
+            action={{ label: 'Retry', onPress: reloadPlans }}
+          />
+        )}
+        {plansState.status === 'ready' && !selectedPlan && (
+          <Banner
+            icon={CircleAlert}
+            tone="neutral"
+            title="Purchases are unavailable."
+            message="Everything in the free plan keeps working."
+          />
+        )}
+        {plans.map((plan) => (
+          <PlanOption
+            key={plan.id}
+            plan={plan}
+            monthlyPlan={monthlyPlan}
+            isSelected={plan === selectedPlan}
+            onPress={() => setChosenPlanId(plan.id)}
+          />
+        ))}
+        {message !== null && <Banner icon={CircleAlert} tone="neutral" message={message} />}
+        {selectedPlan && (
+          <>
+            <Button
+              label="Purchase"
+              isLoading={isBusy}
+              onPress={() => runStoreRequest(() => purchasePlan(app, selectedPlan.id))}
+            />
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {`Renews automatically at ${selectedPlan.formattedPrice} a ${selectedPlan.period} until you cancel in your store account.`}
+            </AppText>
+          </>
+        )}
+      </View>
+      <View style={styles.links}>
+        <TextLink variant="caption" label="Restore" onPress={restorePlan} />
+        <TextLink variant="caption" label="Terms" onPress={() => navigation.navigate('Terms')} />
+        <TextLink variant="caption" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACING.sm + 2 },
+  planSkeleton: { height: 64, borderRadius: RADIUS.card },
+  buttonSkeleton: { height: BUTTON_HEIGHT },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.md },
+});
