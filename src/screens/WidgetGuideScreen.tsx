@@ -39,7 +39,7 @@ export function WidgetGuideScreen(): ReactElement {
   const [size, setSize] = useState<WidgetSize>('medium');
 
   return (
-    <Screen isScrollable header={<StackHeader title="Home-screen widget" />}>
+    <Screen isScrollable header={<StackHeader title="Home screen widget" />}>
       <View style={styles.preview}>
         <WallpaperStage>
           <WidgetPreview payload={payload} size={size} />
