@@ -78,6 +78,7 @@ const dailySuggestionSchema: z.ZodMiniType<DailySuggestion> = z.object({
   weatherSnapshotId: z.nullable(z.string()),
   occasion: z.enum(OCCASIONS),
   shownOutfitIds: strings,
+  chosenItemIds: z.optional(strings),
 });
 
 const settingsFields = {

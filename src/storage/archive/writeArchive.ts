@@ -1,4 +1,5 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { buf as computeChecksum } from 'crc-32';
+import { strToU8, Zip, type ZipInputFile } from 'fflate';
 
 import { getImagePaths } from '../../domain/garments';
 import type { ArchiveWriter } from '../../services/archiveFileService';
@@ -28,10 +29,16 @@ export async function writeArchive(
   });
 
   function appendEntry(path: string, bytes: Uint8Array): number {
-    const entry = new ZipPassThrough(path);
-    entry.mtime = exportedAt;
+    // fflate's ZipPassThrough does the same, with a checksum that is about half as fast without a JIT.
+    const entry: ZipInputFile = {
+      filename: path,
+      size: bytes.length,
+      crc: computeChecksum(bytes),
+      compression: 0,
+      mtime: exportedAt,
+    };
     zip.add(entry);
-    entry.push(bytes, true);
+    entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
     return bytes.length;
   }
 

@@ -1,6 +1,7 @@
 // fflate's readers either hold the whole file in memory, or find the end of a stored entry by scanning for a
 // signature that image data can contain. This reads the central directory. Offsets are those of PKWARE's APPNOTE.
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { buf as computeChecksum } from 'crc-32';
+import { inflateSync, strFromU8 } from 'fflate';
 
 import type { ArchiveReader } from '../../services/archiveFileService';
 import { ArchiveError } from './archiveError';
@@ -55,11 +56,19 @@ async function hasZipSignature(file: ArchiveReader): Promise<boolean> {
   return signature === LOCAL_HEADER.signature || signature === END_RECORD.signature;
 }
 
+/** Image data can contain the signature, so the record and its comment must also end where the file does. */
+function isEndRecord(tail: DataView, offset: number): boolean {
+  return (
+    tail.getUint32(offset, true) === END_RECORD.signature &&
+    offset + END_RECORD.size + tail.getUint16(offset + 20, true) === tail.byteLength
+  );
+}
+
 async function findCentralDirectory(file: ArchiveReader): Promise<ByteRange> {
   const tailSize = Math.min(file.byteCount, ZIP64_LOCATOR.size + END_RECORD.size + MAX_COMMENT_SIZE);
   const tail = await readRange(file, { offset: file.byteCount - tailSize, size: tailSize });
   let endOffset = tailSize - END_RECORD.size;
-  while (endOffset >= 0 && tail.getUint32(endOffset, true) !== END_RECORD.signature) endOffset -= 1;
+  while (endOffset >= 0 && !isEndRecord(tail, endOffset)) endOffset -= 1;
   if (endOffset < 0) throw new ArchiveError('truncated', 'the end of central directory record is missing');
 
   const locatorOffset = endOffset - ZIP64_LOCATOR.size;
@@ -144,14 +153,6 @@ export function checkZipEntry({ path, isEncrypted, compression, size, compressed
       `entry "${path}" has size ${size}; the maximum is ${MAX_ENTRY_BYTES}`,
     );
   }
-}
-
-/** fflate exposes its CRC-32 only through a ZIP entry stream. */
-function computeChecksum(bytes: Uint8Array): number {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => undefined;
-  stream.push(bytes, true);
-  return stream.crc | 0;
 }
 
 function decompressEntry(entry: ZipEntry, bytes: Uint8Array): Uint8Array {
