@@ -72,7 +72,7 @@ export function CitySearchScreen({ navigation }: StackScreenProps<'CitySearch'>)
   };
 
   return (
-    <Screen header={<StackHeader title="Your city" />}>
+    <Screen header={<StackHeader title="Your city" isModal />}>
       <SearchField placeholder="Search for a city" value={query} onChangeText={setQuery} autoFocus />
       <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
@@ -99,7 +99,7 @@ export function CitySearchScreen({ navigation }: StackScreenProps<'CitySearch'>)
             ) : (
               <EmptyState
                 icon={MapPinned}
-                title="Where do you get dressed?"
+                title="Find your forecast"
                 message="Type a city, and add its region or country if the name is common."
               />
             )}

@@ -49,6 +49,16 @@ describe('weather', () => {
     expect(screen.getByText('Rain · feels like 6°')).toBeOnTheScreen();
   });
 
+  it("states that the forecast is the previous city's when the new one cannot be fetched", async () => {
+    await renderApp({
+      weatherSnapshot: buildSnapshot(),
+      settings: { manualCity: { name: 'Oslo', lat: 59.91, lon: 10.75 } },
+      configureServices: ({ weather }) => (weather.isUnreachable = true),
+    });
+
+    expect(screen.getByRole('alert', { name: /still the forecast for London/ })).toBeOnTheScreen();
+  });
+
   it('fetches a new forecast on pull to refresh', async () => {
     const app = await renderApp();
     app.services.weather.scenario = 'hot';
@@ -167,7 +177,7 @@ describe('incomplete closet', () => {
   it('names what an occasion lacks, and builds the outfit from the picked item', async () => {
     await renderApp({ items: [buildItem('dress', 'dress'), buildItem('boots', 'boots')] });
     await pressControl('Party', 'radio');
-    expect(screen.getByText('You still need shoes for a party.')).toBeOnTheScreen();
+    expect(screen.getByText('You still need shoes to suit it.')).toBeOnTheScreen();
 
     await pressControl('Choose from my closet');
     await pressControl('black boots', 'checkbox');

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
 import { OccasionChips } from '../components/today/OccasionChips';
@@ -44,32 +44,33 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
       isTab
       footer={readyOutfit && <OutfitActions outfit={readyOutfit.outfit} isWorn={readyOutfit.isWorn} />}
     >
-      <ScrollView
-        testID="today-scroll-view"
-        showsVerticalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refreshForecast()}
-            tintColor={colors.textSecondary}
+      <View style={styles.viewport}>
+        <ScrollView
+          testID="today-scroll-view"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={() => void refreshForecast()}
+              tintColor={colors.textSecondary}
+            />
+          }
+        >
+          <WeatherSection />
+          <OuterwearBanner
+            coatName={readyOutfit?.coatToTake ? describeItem(readyOutfit.coatToTake) : undefined}
           />
-        }
-      >
-        <WeatherSection />
-        <OuterwearBanner
-          coatName={readyOutfit?.coatToTake ? describeItem(readyOutfit.coatToTake) : undefined}
-        />
-        {!isClosetIncomplete && <OccasionChips selectedOccasion={todayOutfit.occasion} />}
-        <OutfitSection todayOutfit={todayOutfit} />
-      </ScrollView>
+          {!isClosetIncomplete && <OccasionChips selectedOccasion={todayOutfit.occasion} />}
+          <OutfitSection todayOutfit={todayOutfit} />
+        </ScrollView>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   // Extends to the screen edges, so that the hourly strip and the chips are not clipped at the margins.
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  viewport: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
   content: { flexGrow: 1, gap: SPACING.sm - 2, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -97,7 +97,7 @@ export function NotificationSlide({ onBack, onNext }: SlideNavigation): ReactEle
     <Slide
       index={2}
       artwork={<NotificationArtwork />}
-      title="Wake up knowing what to wear"
+      title="Start every day knowing what to wear"
       message="One notification a day at most, with your outfit and a nudge when you need a coat."
       onBack={onBack}
     >

@@ -111,8 +111,8 @@ const useStyles = createThemedStyles((colors) => ({
   flatLay: { flex: 1 },
   keptBadge: {
     position: 'absolute',
-    top: 0,
-    right: '8%',
+    top: '30%',
+    right: -4,
     padding: 5,
     borderRadius: RADIUS.pill,
     borderWidth: 2,

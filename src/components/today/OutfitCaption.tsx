@@ -8,7 +8,7 @@ import { useApp } from '../../hooks/useApp';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { playSuccessHaptic } from '../../services/haptics';
 import { saveSuggestedOutfit, unsaveSuggestedOutfit } from '../../stores/suggestionActions';
-import { SPACING } from '../../styles/metrics';
+import { BUTTON_HEIGHT, SPACING } from '../../styles/metrics';
 import type { Outfit } from '../../types/outfit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -56,7 +56,14 @@ export function OutfitCaption({ outfit, isPlanned }: { outfit: Outfit; isPlanned
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 57, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  row: {
+    minHeight: BUTTON_HEIGHT,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   reason: { fontSize: 14, lineHeight: 19 },
   button: { paddingHorizontal: SPACING.md },

@@ -17,9 +17,9 @@ import { OutfitSkeleton } from './OutfitSkeleton';
 
 const PLAN_WARNINGS: Record<PlanWarning, string> = {
   inLaundry: 'Part of your planned outfit is in the wash.',
-  needsOuterwear: "Your planned outfit has no coat for today's weather.",
-  tooLight: "Your planned outfit is too light for today's weather.",
-  tooWarm: "Your planned outfit is too warm for today's weather.",
+  needsOuterwear: 'Your planned outfit has no coat.',
+  tooLight: 'Your planned outfit is too light for today.',
+  tooWarm: 'Your planned outfit is too warm for today.',
 };
 
 function StorageError(): ReactElement {

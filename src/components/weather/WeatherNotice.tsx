@@ -54,20 +54,26 @@ export function CityPrompt({ hasForecast }: { hasForecast: boolean }): ReactElem
   );
 }
 
-/** Shown when a refresh failed and no cached forecast covers the current time. */
-export function NoForecastBanner(): ReactElement {
+/**
+ * Shown when a refresh failed and no cached forecast covers the current time and city.
+ * `previousCityName` is set when the forecast on screen is still that of the previous city.
+ */
+export function NoForecastBanner({ previousCityName }: { previousCityName?: string }): ReactElement {
   const app = useApp();
   const isOnline = useSession((session) => session.isOnline);
   const isRefreshing = useWeatherState((state) => state.isRefreshing);
+  const message = previousCityName
+    ? `This is still the forecast for ${previousCityName}.`
+    : SEASON_ONLY_MESSAGE;
   if (!isOnline) {
-    return <Banner icon={WifiOff} tone="neutral" title="You're offline." message={SEASON_ONLY_MESSAGE} />;
+    return <Banner icon={WifiOff} tone="neutral" title="You're offline." message={message} />;
   }
   return (
     <Banner
       icon={CloudOff}
       tone="neutral"
       title="Couldn't get the weather."
-      message={SEASON_ONLY_MESSAGE}
+      message={message}
       action={{ label: isRefreshing ? 'Trying…' : 'Try again', onPress: () => void refreshWeather(app) }}
     />
   );

@@ -15,9 +15,13 @@ export function WeatherSection(): ReactElement {
   const outlook = useWeatherOutlook();
   const snapshot = useData((data) => data.weatherSnapshot);
   const outcome = useWeatherState((state) => state.outcome);
-  const isLoading = useWeatherState(
-    (state) => !outlook && (!state.hasSettled || (state.isRefreshing && state.outcome !== 'failed')),
-  );
+  const manualCity = useData((data) => data.settings.manualCity);
+  const isLoading = useWeatherState(({ hasSettled, isRefreshing, locationPermission }) => {
+    const canLocate = manualCity !== null || locationPermission === 'granted';
+    return !outlook && (!hasSettled || (isRefreshing && canLocate && outcome !== 'failed'));
+  });
+  const hasCityChangeFailed =
+    outcome === 'failed' && manualCity !== null && manualCity.name !== snapshot?.cityName;
   const needsCity = outcome === 'noLocation' && !isLoading;
   return (
     <View style={styles.section}>
@@ -29,6 +33,7 @@ export function WeatherSection(): ReactElement {
         </View>
       )}
       {isLoading && <Skeleton style={styles.stripSkeleton} />}
+      {outlook && hasCityChangeFailed && <NoForecastBanner previousCityName={snapshot?.cityName} />}
       {needsCity && <CityPrompt hasForecast={outlook !== null} />}
       {!outlook && !isLoading && !needsCity && <NoForecastBanner />}
     </View>
