@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { FieldRow } from '../common/FieldRow';
 import { Icon } from '../common/Icon';
@@ -48,7 +49,7 @@ export function ChoiceRow<Value>({
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <AppText color="textSecondary">{explanation}</AppText>
-          <View role="radiogroup">
+          <View role="radiogroup" style={styles.choices}>
             {choices.map((choice) => (
               <Touchable
                 key={choice.label}
@@ -67,3 +68,5 @@ export function ChoiceRow<Value>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ choices: { marginTop: SPACING.sm } });

@@ -25,12 +25,7 @@ export function ExportRow(): ReactElement {
 
   return (
     <>
-      <FieldRow
-        label="Export"
-        icon={Upload}
-        description="Save your closet and photos as one file"
-        onPress={runExport}
-      />
+      <FieldRow label="Export" icon={Upload} description="Save your closet as one file" onPress={runExport} />
       {progress !== null && (
         <TransferSheet title="Preparing your export" progress={progress} onCancel={cancelTransfer} />
       )}

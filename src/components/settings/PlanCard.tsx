@@ -25,7 +25,7 @@ function describeFreePlan(itemCount: number): string {
     itemCount > FREE_ITEM_LIMIT
       ? `${itemCount} items, over the limit of ${FREE_ITEM_LIMIT}`
       : `${itemCount} of ${FREE_ITEM_LIMIT} items`;
-  return `${usage} · ${FREE_DAILY_SUGGESTION_LIMIT} suggestions a day`;
+  return `${usage}\n${FREE_DAILY_SUGGESTION_LIMIT} suggestions a day`;
 }
 
 export function PlanCard(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../styles/metrics';
-import { createThemedStyles } from '../../styles/theme';
+import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ProgressBar } from '../common/ProgressBar';
 import { Sheet } from '../common/Sheet';
 
 interface TransferSheetProps {
@@ -15,7 +15,6 @@ interface TransferSheetProps {
 }
 
 export function TransferSheet({ title, progress, onCancel }: TransferSheetProps): ReactElement {
-  const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
     <Sheet
@@ -29,29 +28,12 @@ export function TransferSheet({ title, progress, onCancel }: TransferSheetProps)
         </AppText>
         <AppText variant="bodyStrong">{percent}%</AppText>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={title} percent={percent} />
     </Sheet>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  caption: { flexDirection: 'row', gap: SPACING.sm },
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.md },
   message: { flex: 1 },
-  track: {
-    height: SPACING.sm,
-    marginVertical: SPACING.md,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
-  },
-  fill: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.accent },
-}));
+});
