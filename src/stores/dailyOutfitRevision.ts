@@ -1,6 +1,5 @@
 import { toLocalDate } from '../domain/dates';
 import { getRecords } from '../domain/records';
-import { filterCandidates } from '../domain/suggestion/candidates';
 import { getMorningTime } from '../domain/suggestion/conditions';
 import {
   getDailyOutfit,
@@ -12,7 +11,7 @@ import {
 } from '../domain/suggestion/dailyRecords';
 import { findClosetGap } from '../domain/suggestion/eligibility';
 import { reviseOutfit } from '../domain/suggestion/revision';
-import { getOutfitKey, hasPreviousTop } from '../domain/suggestion/variety';
+import { getOutfitKey } from '../domain/suggestion/variety';
 import { buildReason } from '../domain/suggestion/wording';
 import { isOutfitWorn } from '../domain/wear';
 import type { LocalDate } from '../types/calendar';
@@ -38,49 +37,45 @@ export function applyPlan(data: StoredData, date: LocalDate): Changes {
   return showOutfit(data, date, outfit);
 }
 
-/** Whether the outfit was chosen in advance or without weather, and the user has not acted on it. */
-function isOutfitProvisional(data: StoredData, date: LocalDate, outfit: Outfit): boolean {
-  const wasChosenBlind = data.dailySuggestions.get(date)?.weatherSnapshotId === null;
-  return !outfit.saved && (wasChosenBlind || toLocalDate(outfit.createdAt) < date);
-}
-
 /** Replaces the items of today's outfit that a change of closet or weather invalidated. */
 export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   const now = app.services.getNow();
   const today = toLocalDate(now);
+  const suggestion = data.dailySuggestions.get(today);
   const outfit = getDailyOutfit(data, today);
-  if (!outfit || isOutfitWorn(data.wearRecords.get(today), outfit.id)) return {};
-  if (isOutfitPlanned(data, today, outfit.id)) return {};
+  if (!suggestion || !outfit || isOutfitPlanned(data, today, outfit.id)) return {};
+  if (isOutfitWorn(data.wearRecords.get(today), outfit.id)) return {};
 
-  const isProvisional = isOutfitProvisional(data, today, outfit);
+  const wasChosenInAdvance = !outfit.saved && toLocalDate(outfit.createdAt) < today;
+  const isProvisional = wasChosenInAdvance || (!outfit.saved && suggestion.weatherSnapshotId === null);
   // A refresh during the night must not dress the day for the night's cold.
   const morning = getMorningTime(today, data.settings.notifyTime);
-  const isAhead = isProvisional && toLocalDate(outfit.createdAt) < today && now < morning;
-  const context = getOutfitContext(data, isAhead ? morning : now, outfit.occasion);
+  const isNight = wasChosenInAdvance && now < morning;
+  const context = getOutfitContext(data, isNight ? morning : now, outfit.occasion);
+  const { chosenItemIds = [] } = suggestion;
   const currentItems = getRecords(data.items, outfit.itemIds);
-  const chosenItemIds = data.dailySuggestions.get(today)?.chosenItemIds ?? [];
   const items = reviseOutfit(currentItems, context, { isProvisional, chosenItemIds });
   if (!items) return withdrawOutfit(data, today, outfit);
 
-  const isUnchanged =
-    items.length === outfit.itemIds.length && getOutfitKey(items) === getOutfitKey(currentItems);
-  const hasFreshWeather =
-    data.weatherSnapshot !== null && toLocalDate(data.weatherSnapshot.fetchedAt) === today;
-  const isConfirmed = isProvisional && !isAhead && hasFreshWeather;
-  if (isUnchanged && !isConfirmed && (outfit.saved || outfit.reason !== null)) return {};
+  const keepsItems = currentItems.every((item) => items.includes(item));
+  const isUntouched = suggestion.shownOutfitIds.length === 1 && chosenItemIds.length === 0;
+  // The server chooses a better outfit from scratch than the fallback does around what is left.
+  if (isProvisional && isUntouched && !isNight && !keepsItems) return withdrawOutfit(data, today, outfit);
 
-  const hasSameWeather = data.dailySuggestions.get(today)?.weatherSnapshotId === data.weatherSnapshot?.id;
-  const keptReason = isUnchanged && hasSameWeather ? outfit.reason : null;
-  const revised = createOutfitRecord(
-    app,
-    { items, reason: keptReason ?? buildReason(items, context.conditions) },
-    context,
-  );
-  if (isOutfitEditable(data, today, outfit)) {
-    const createdAt = isConfirmed ? revised.createdAt : outfit.createdAt;
-    return showOutfit(data, today, { ...revised, id: outfit.id, createdAt });
+  const isUnchanged = keepsItems && items.length === currentItems.length;
+  const revised = createOutfitRecord(app, { items, reason: buildReason(items, context.conditions) }, context);
+  if (!isOutfitEditable(data, today, outfit)) {
+    return isUnchanged ? {} : showOutfit({ ...data, ...withdrawOutfit(data, today, outfit) }, today, revised);
   }
-  return showOutfit({ ...data, ...withdrawOutfit(data, today, outfit) }, today, revised);
+
+  const fetchedAt = data.weatherSnapshot?.fetchedAt;
+  const isConfirmed =
+    isProvisional && !isNight && fetchedAt !== undefined && toLocalDate(fetchedAt) === today;
+  // The name summarizes the weather, so a different name means that the reason describes other weather.
+  const isReasonCurrent = outfit.reason !== null && outfit.name === revised.name;
+  if (isUnchanged && isReasonCurrent && !isConfirmed) return {};
+  const createdAt = isConfirmed ? revised.createdAt : outfit.createdAt;
+  return showOutfit(data, today, { ...revised, id: outfit.id, createdAt });
 }
 
 function isAdvanceOutfitCurrent(data: StoredData, date: LocalDate, outfit: Outfit): boolean {
@@ -90,11 +85,7 @@ function isAdvanceOutfitCurrent(data: StoredData, date: LocalDate, outfit: Outfi
   const context = getOutfitContext(data, getMorningTime(date, data.settings.notifyTime), outfit.occasion);
   const items = getRecords(data.items, outfit.itemIds);
   const revisedItems = reviseOutfit(items, context, { isProvisional: true, chosenItemIds: [] });
-  if (!revisedItems || getOutfitKey(revisedItems) !== getOutfitKey(items)) return false;
-  const { top: tops } = filterCandidates(context.closet, context.conditions, outfit.occasion).slots;
-  return (
-    !hasPreviousTop(items, context.history) || tops.every((top) => hasPreviousTop([top], context.history))
-  );
+  return revisedItems !== null && getOutfitKey(revisedItems) === getOutfitKey(items);
 }
 
 /** Nobody has seen the outfit of a future `date`, so an outdated one is discarded whole. */

@@ -16,7 +16,7 @@ import type { AppContext } from './appContext';
 /** Leaves time to store and draw the fallback outfit within 2 s. */
 export const SERVER_TIMEOUT_MS = 1700;
 /** The server's limits for one request are 5,000 items and 500 sets. */
-const MAX_SENT_ITEMS_PER_CATEGORY = 1000;
+const MAX_SENT_ITEM_COUNT = 5000;
 const MAX_EXCLUDED_SET_COUNT = 500;
 
 export interface OutfitSelection {
@@ -36,9 +36,11 @@ export function buildSuggestRequest(
   outlook: WeatherOutlook,
   warmthOffset: number,
 ): SuggestRequest {
+  const isOverLimit = listCandidateItems(candidates).length > MAX_SENT_ITEM_COUNT;
+  const maxSlotSize = isOverLimit ? MAX_SENT_ITEM_COUNT / CATEGORIES.length : Infinity;
   return {
     items: CATEGORIES.flatMap((category) =>
-      candidates.slots[category].slice(0, MAX_SENT_ITEMS_PER_CATEGORY).map((item) => ({
+      candidates.slots[category].slice(0, maxSlotSize).map((item) => ({
         id: item.id,
         category,
         type: item.type,

@@ -45,6 +45,10 @@ function getCurrentOccasion(app: AppContext): Occasion {
   return getCurrentOutfit(app)?.occasion ?? app.data.getState().settings.defaultOccasion;
 }
 
+function hasClosetGap(app: AppContext, occasion: Occasion): boolean {
+  return findClosetGap([...app.data.getState().items.values()], occasion) !== null;
+}
+
 function getKeptItems(app: AppContext): Item[] {
   const { keptItemIds } = app.suggestion.getState();
   const itemIds = getCurrentOutfit(app)?.itemIds.filter((id) => keptItemIds.includes(id)) ?? [];
@@ -97,7 +101,7 @@ async function requestOutfit(
 ): Promise<SuggestionResult> {
   if (app.suggestion.getState().pendingOccasion) return 'busy';
   if (getRemainingSuggestionCount(app) === 0) return 'limitReached';
-  if (findClosetGap([...app.data.getState().items.values()], occasion)) {
+  if (hasClosetGap(app, occasion)) {
     app.suggestion.setState({ unmetOccasion: occasion });
     return 'noOutfit';
   }
@@ -112,7 +116,7 @@ async function requestOutfit(
 /** Shows another outfit for the selected occasion, around the kept items. Uses one suggestion. */
 export function regenerateOutfit(app: AppContext): Promise<SuggestionResult> {
   const { unmetOccasion } = app.suggestion.getState();
-  if (unmetOccasion) return selectOccasion(app, unmetOccasion);
+  if (unmetOccasion && hasClosetGap(app, unmetOccasion)) return requestOutfit(app, unmetOccasion, []);
   return requestOutfit(app, getCurrentOccasion(app), getKeptItems(app));
 }
 
@@ -128,12 +132,10 @@ export async function selectOccasion(app: AppContext, occasion: Occasion): Promi
 
 /** "Style this": shows an outfit around the item, whatever the weather, and keeps it. Uses one suggestion. */
 export async function styleItem(app: AppContext, itemId: string): Promise<SuggestionResult> {
-  const { items } = app.data.getState();
-  const item = items.get(itemId);
+  const item = app.data.getState().items.get(itemId);
   if (!item || !isSuggestible(item)) return 'itemUnavailable';
   const currentOccasion = getCurrentOccasion(app);
-  const keepsOccasion =
-    suitsOccasion(item, currentOccasion) && !findClosetGap([...items.values()], currentOccasion);
+  const keepsOccasion = suitsOccasion(item, currentOccasion) && !hasClosetGap(app, currentOccasion);
   const occasion = keepsOccasion ? currentOccasion : 'everyday';
 
   const result = await requestOutfit(app, occasion, [item]);

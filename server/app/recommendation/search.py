@@ -12,8 +12,8 @@ from app.recommendation.outfit_terms import score_garments
 from app.recommendation.pair_terms import is_forbidden_pairing, score_pair
 from app.schemas.suggest import CandidateItem
 
-SHORTLIST_SIZE = 9
-BEAM_WIDTH = 32
+SHORTLIST_SIZE = 7
+BEAM_WIDTH = 24
 BASE_CATEGORIES = (Category.TOP, Category.BOTTOM, Category.SHOES)
 
 Slots = Mapping[Category, Sequence[CandidateItem]]
@@ -24,8 +24,7 @@ def is_one_piece(item: CandidateItem) -> bool:
     return item.category is Category.TOP and garment_type is not None and garment_type.is_one_piece
 
 
-@dataclass(frozen=True)
-class PartialOutfit:
+class PartialOutfit(NamedTuple):
     garments: tuple[CandidateItem, ...] = ()
     score: float = 0
     fault_count: int = 0
@@ -73,7 +72,7 @@ class GarmentSearch:
             for coat in shortlists[Category.OUTERWEAR]
         ]
         outfits = layered_outfits if needs_outerwear else [*bases, *layered_outfits]
-        best = min(outfits, key=self._rank_outfit, default=None)
+        best = min(map(self._add_outfit_terms, outfits), key=self._rank_outfit, default=None)
         return best.garments if best else None
 
     def _shortlist_items(self, items: Sequence[CandidateItem]) -> list[CandidateItem]:
@@ -112,6 +111,9 @@ class GarmentSearch:
             fault_count += is_forbidden_pairing(other, garment)
         return PartialOutfit((*outfit.garments, garment), score, fault_count)
 
+    def _add_outfit_terms(self, outfit: PartialOutfit) -> PartialOutfit:
+        return outfit._replace(score=outfit.score + score_garments(outfit.garments, self.day))
+
     def _rank_outfit(self, outfit: PartialOutfit) -> Rank:
         garments = outfit.garments
         return Rank(
@@ -119,7 +121,7 @@ class GarmentSearch:
             fault_count=outfit.fault_count,
             is_excluded=frozenset(item.id for item in garments) in self._excluded_garment_ids,
             base_recency=self._base_recencies.get(_get_base_ids(garments), 0),
-            negated_score=-(outfit.score + score_garments(garments, self.day)),
+            negated_score=-outfit.score,
         )
 
 

@@ -67,7 +67,9 @@ export function filterCoats(outerwear: Item[], conditions: DayConditions, occasi
   const suitableCoats = isRainOnly
     ? keepLowest(coats, (item) => item.warmth)
     : filterRequiredSlot(coats, conditions);
-  return preferItems(suitableCoats, (item) => suitsOccasion(item, occasion));
+  const occasionCoats = preferItems(suitableCoats, (item) => suitsOccasion(item, occasion));
+  const isWet = conditions.outlook !== null && isPrecipitationExpected(conditions.outlook);
+  return preferItems(occasionCoats, (item) => !isWet || item.type !== 'blazer');
 }
 
 function suitsSky(accessory: Item, { outlook }: DayConditions): boolean {

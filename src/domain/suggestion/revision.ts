@@ -41,25 +41,32 @@ export function reviseOutfit(
   context: OutfitContext,
   { isProvisional, chosenItemIds }: RevisionOptions,
 ): Item[] | null {
-  const { closet, conditions, occasion } = context;
+  const { closet, conditions, occasion, history } = context;
+  const candidates = filterCandidates(closet, conditions, occasion);
   const bottoms = items.filter((item) => item.category === 'bottom');
   const candidateItems = new Set([
-    ...listCandidateItems(filterCandidates(closet, conditions, occasion)),
+    ...listCandidateItems(candidates),
     // With a bottom in the outfit, the top competes with separate tops only.
     ...filterCandidates(closet, conditions, occasion, bottoms).slots.top,
   ]);
-  const isTolerated = (item: Item): boolean =>
-    !isProvisional &&
-    (item.category === 'outerwear' || suitsOccasion(item, occasion)) &&
-    (conditions.outlook === null || getWarmthDifference(item, conditions) <= SETTLED_WARMTH_TOLERANCE);
-  const suitableItems = items.filter(
-    (item) =>
-      isSuggestible(item) &&
-      (chosenItemIds.includes(item.id) || candidateItems.has(item) || isTolerated(item)),
+  const hasFreshTop = candidates.slots.top.some((top) => !history.previousTopIds.has(top.id));
+  const suitsProvisionalOutfit = (item: Item): boolean =>
+    candidateItems.has(item) && !(hasFreshTop && history.previousTopIds.has(item.id));
+  const suitsSettledOutfit = (item: Item): boolean =>
+    candidateItems.has(item) ||
+    ((item.category === 'outerwear' || suitsOccasion(item, occasion)) &&
+      (conditions.outlook === null || getWarmthDifference(item, conditions) <= SETTLED_WARMTH_TOLERANCE));
+  const isSuitable = isProvisional ? suitsProvisionalOutfit : suitsSettledOutfit;
+
+  const keptItems = removeSlotConflicts(
+    items.filter((item) => isSuggestible(item) && (chosenItemIds.includes(item.id) || isSuitable(item))),
   );
-  const keptItems = removeSlotConflicts(suitableItems);
-  const garmentsWithoutBottom = keptItems.filter((item) => item.category !== 'bottom');
-  return completeOutfit(keptItems, context) ?? completeOutfit(garmentsWithoutBottom, context);
+  // A kept bottom rules out one-pieces, so it goes when no separate top can replace a removed one.
+  const hasSeparateTop = [...keptItems, ...candidates.slots.top.filter(isSuitable)].some(
+    (item) => item.category === 'top' && !isOnePiece(item),
+  );
+  const lockedItems = keptItems.filter((item) => hasSeparateTop || item.category !== 'bottom');
+  return completeOutfit(lockedItems, context) ?? completeOutfit([], context);
 }
 
 /** Keeps the first item of each garment slot. An edit of an item's category or type can put two in one. */

@@ -1,0 +1,210 @@
+import {
+  buildItemsOfTypes,
+  createDressedApp,
+  readTodayOutfit,
+  requireDailyOutfit,
+} from '../../dev/testing/dailyOutfit';
+import { buildOutfit, buildSnapshot, TEST_TODAY, TEST_TOMORROW } from '../../dev/testing/records';
+import { createTestApp } from '../../dev/testing/testApp';
+import { prepareDailyOutfits, startDailyOutfit, WEATHER_TIMEOUT_MS } from './dailyOutfitActions';
+import { deleteItems, updateItems } from './itemActions';
+import { regenerateOutfit, saveSuggestedOutfit, swapItem } from './suggestionActions';
+import { markOutfitWorn } from './wearActions';
+
+const BASICS = ['t-shirt', 'jeans', 'sneakers'];
+const CLOSET = [...BASICS, 'shirt', 'trousers', 'sweater', 'coat'];
+
+async function changeWeather(app, weather, now = app.services.getNow()) {
+  app.services.setNow(now);
+  await app.data.update(() => ({
+    weatherSnapshot: buildSnapshot({ ...weather, id: 'changed', fetchedAt: now.toISOString() }),
+  }));
+  await prepareDailyOutfits(app);
+}
+
+describe('prepareDailyOutfits', () => {
+  it('gives today and tomorrow different tops, for free', async () => {
+    const app = await createDressedApp(CLOSET);
+    expect(requireDailyOutfit(app).itemIds[0]).toBe('t-shirt');
+    expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds[0]).toBe('shirt');
+    expect(app.data.getState().usage).toBeNull();
+  });
+
+  it('changes nothing when it runs again', async () => {
+    const app = await createDressedApp(CLOSET);
+    const data = app.data.getState();
+    await prepareDailyOutfits(app);
+    expect(app.data.getState()).toBe(data);
+  });
+
+  it.each([
+    ['sports', 'sports'],
+    ['party', 'everyday'],
+  ])('for the default occasion %s shows a %s outfit', async (defaultOccasion, expected) => {
+    const app = await createDressedApp([...CLOSET, 'leggings'], { settings: { defaultOccasion } });
+    expect(requireDailyOutfit(app).occasion).toBe(expected);
+  });
+
+  it("changes tomorrow's top when today takes it", async () => {
+    const app = await createDressedApp(CLOSET);
+    await swapItem(app, 't-shirt', 'shirt');
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds[0]).toBe('t-shirt');
+  });
+
+  it('keeps the advance outfit when the forecast was right', async () => {
+    const app = await createDressedApp(CLOSET);
+    const { itemIds } = requireDailyOutfit(app, TEST_TOMORROW);
+    await changeWeather(app, {}, new Date(2027, 0, 13, 9));
+    expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(itemIds);
+  });
+
+  it('replaces the advance outfit when the forecast was wrong', async () => {
+    const app = await createDressedApp(CLOSET);
+    await changeWeather(app, { tempC: 8 }, new Date(2027, 0, 13, 9));
+    expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(
+      expect.arrayContaining(['sweater', 'coat']),
+    );
+  });
+
+  it('only adds a coat when the day turns colder', async () => {
+    const app = await createDressedApp(CLOSET);
+    await changeWeather(app, { tempC: 10 });
+    expect(requireDailyOutfit(app)).toMatchObject({
+      itemIds: [...BASICS, 'coat'],
+      reason: expect.stringContaining('coat for the cold'),
+    });
+  });
+
+  it('stops mentioning rain that is no longer expected', async () => {
+    const app = await createDressedApp(CLOSET);
+    await changeWeather(app, { precipProb: 90 });
+    await changeWeather(app, { precipProb: 0 });
+    expect(requireDailyOutfit(app).reason).not.toContain('rain');
+  });
+
+  it('never replaces a worn outfit', async () => {
+    const app = await createDressedApp(CLOSET);
+    const outfit = requireDailyOutfit(app);
+    await markOutfitWorn(app, outfit, TEST_TODAY);
+    await changeWeather(app, { tempC: -5 });
+    expect(readTodayOutfit(app)).toMatchObject({ outfit, isWorn: true, coatToTake: { id: 'coat' } });
+  });
+
+  it('revises a copy of a saved outfit', async () => {
+    const app = await createDressedApp(CLOSET);
+    const { id } = requireDailyOutfit(app);
+    await saveSuggestedOutfit(app, id);
+    await changeWeather(app, { tempC: 10 });
+    expect(app.data.getState().outfits.get(id).itemIds).toEqual(BASICS);
+    expect(requireDailyOutfit(app).itemIds).toContain('coat');
+  });
+
+  it.each([
+    ['deleted', (app) => deleteItems(app, ['jeans'])],
+    ['in the laundry', (app) => updateItems(app, ['jeans'], { isInLaundry: true })],
+    ['archived', (app) => updateItems(app, ['jeans'], { isArchived: true })],
+  ])('replaces only an item that is %s', async (_, removeJeans) => {
+    const app = await createDressedApp(CLOSET);
+    await removeJeans(app);
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).itemIds).toEqual(['t-shirt', 'trousers', 'sneakers']);
+    expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).not.toContain('jeans');
+  });
+
+  it('names the gap when the only shoes are in the laundry', async () => {
+    const app = await createDressedApp(CLOSET);
+    await updateItems(app, ['sneakers'], { isInLaundry: true });
+    await prepareDailyOutfits(app);
+    expect(readTodayOutfit(app).gap).toMatchObject({
+      missingCategories: ['shoes'],
+      unavailableItems: [{ id: 'sneakers' }],
+    });
+  });
+
+  it('removes unsaved suggestions after 30 days and keeps saved ones', async () => {
+    const app = await createDressedApp(CLOSET);
+    const [saved, unsaved] = [requireDailyOutfit(app), requireDailyOutfit(app, TEST_TOMORROW)];
+    await saveSuggestedOutfit(app, saved.id);
+    await changeWeather(app, {}, new Date(2027, 2, 1, 9));
+    const { outfits } = app.data.getState();
+    expect([outfits.has(saved.id), outfits.has(unsaved.id)]).toEqual([true, false]);
+  });
+});
+
+describe('a planned outfit', () => {
+  const plan = (date) => ({
+    outfits: [buildOutfit('planned', BASICS)],
+    plannedOutfits: [{ date, outfitId: 'planned' }],
+  });
+
+  it('stays, with a warning, when the weather no longer suits it', async () => {
+    const app = await createDressedApp(CLOSET, plan(TEST_TODAY));
+    await changeWeather(app, { tempC: 5 });
+    expect(readTodayOutfit(app)).toMatchObject({ outfit: { id: 'planned' }, planWarning: 'needsOuterwear' });
+  });
+
+  it('gives way to Regenerate', async () => {
+    const app = await createDressedApp(CLOSET, plan(TEST_TODAY));
+    await regenerateOutfit(app);
+    await prepareDailyOutfits(app);
+    expect(readTodayOutfit(app).isPlanned).toBe(false);
+  });
+
+  it('leaves tomorrow when the plan is removed', async () => {
+    const app = await createDressedApp(CLOSET, plan(TEST_TOMORROW));
+    expect(requireDailyOutfit(app, TEST_TOMORROW).id).toBe('planned');
+    await app.data.update(() => ({ plannedOutfits: new Map() }));
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app, TEST_TOMORROW).id).not.toBe('planned');
+  });
+});
+
+describe('startDailyOutfit', () => {
+  let app;
+  let stop;
+
+  beforeEach(async () => {
+    app = await createTestApp({ items: buildItemsOfTypes(CLOSET) });
+    jest.useFakeTimers();
+    stop = startDailyOutfit(app);
+  });
+
+  afterEach(() => {
+    stop();
+    jest.useRealTimers();
+  });
+
+  it('waits for the first weather', async () => {
+    await jest.advanceTimersByTimeAsync(WEATHER_TIMEOUT_MS - 1);
+    expect(readTodayOutfit(app).status).toBe('loading');
+    await app.data.update(() => ({ weatherSnapshot: buildSnapshot({ tempC: 8 }) }));
+    app.weather.setState({ hasSettled: true });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(requireDailyOutfit(app).itemIds).toContain('coat');
+  });
+
+  it('uses the season after the timeout, and the weather once it arrives', async () => {
+    await jest.advanceTimersByTimeAsync(WEATHER_TIMEOUT_MS);
+    expect(readTodayOutfit(app)).toMatchObject({
+      isSeasonOnly: true,
+      outfit: { itemIds: expect.arrayContaining(['sweater']) },
+    });
+    await app.data.update(() => ({ weatherSnapshot: buildSnapshot({ tempC: 22 }) }));
+    await jest.advanceTimersByTimeAsync(0);
+    expect(requireDailyOutfit(app).itemIds).not.toContain('sweater');
+  });
+
+  it('rewrites the reason when an item changes color', async () => {
+    await jest.advanceTimersByTimeAsync(WEATHER_TIMEOUT_MS);
+    await updateItems(app, ['sweater'], { colors: ['#62653F'] });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(requireDailyOutfit(app).reason).toMatch(/^Olive sweater/);
+  });
+
+  it('reports a storage failure', async () => {
+    jest.spyOn(app.services.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+    await jest.advanceTimersByTimeAsync(WEATHER_TIMEOUT_MS);
+    expect(readTodayOutfit(app).status).toBe('failed');
+  });
+});
