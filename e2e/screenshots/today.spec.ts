@@ -68,7 +68,7 @@ test('planned outfit that does not suit the weather', async ({ page }) => {
   await captureScreen(page, 'today-planned');
 });
 
-test('offline with an old forecast', async ({ page }) => {
+test('offline', async ({ page }) => {
   await openApp(page, { hasDemoCloset: true, weatherScenario: 'hot', isPremium: true });
   await waitForOutfit(page);
   await page.evaluate(() => window.togs.controls.setState({ isOffline: true }));
@@ -78,10 +78,12 @@ test('offline with an old forecast', async ({ page }) => {
 test('loading', async ({ page }) => {
   await openApp(page, { hasDemoCloset: true });
   await waitForOutfit(page);
-  await page.evaluate(() => {
-    window.togs.weather.getForecast = () => new Promise(() => undefined);
-    window.togs.app.services.api.suggestOutfit = () => new Promise(() => undefined);
-    return window.togs.app.data.update(() => ({ weatherSnapshot: null, dailySuggestions: new Map() }));
+  // The forecast request and every later write stay pending, which holds both skeletons on screen.
+  await page.evaluate(async () => {
+    const { app, weather } = window.togs;
+    const { update } = app.data;
+    weather.getForecast = app.data.update = () => new Promise<never>(() => undefined);
+    await update(() => ({ weatherSnapshot: null, dailySuggestions: new Map() }));
   });
   await captureScreen(page, 'today-loading');
 });

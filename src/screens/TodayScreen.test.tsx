@@ -177,7 +177,7 @@ describe('incomplete closet', () => {
   it('names what an occasion lacks, and builds the outfit from the picked item', async () => {
     await renderApp({ items: [buildItem('dress', 'dress'), buildItem('boots', 'boots')] });
     await pressControl('Party', 'radio');
-    expect(screen.getByText('You still need shoes to suit it.')).toBeOnTheScreen();
+    expect(screen.getByText('You still need shoes.')).toBeOnTheScreen();
 
     await pressControl('Choose from my closet');
     await pressControl('black boots', 'checkbox');

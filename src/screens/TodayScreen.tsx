@@ -47,7 +47,6 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>): Rea
       <View style={styles.viewport}>
         <ScrollView
           testID="today-scroll-view"
-          showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.content}
           refreshControl={
             <RefreshControl

@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
@@ -11,6 +11,8 @@ import { TextLink } from '../common/TextLink';
 import { PageDots } from './PageDots';
 
 const SLIDE_COUNT = 3;
+/** Below this window height a smaller title leaves room for the artwork. */
+const MIN_HEIGHT_FOR_LARGE_TITLE = 700;
 
 interface SlideProps extends PropsWithChildren {
   index: number;
@@ -31,6 +33,7 @@ export function Slide({
   onSkip,
   children,
 }: SlideProps): ReactElement {
+  const titleVariant = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_TITLE ? 'subtitle' : 'title';
   const header = (
     <View style={styles.header}>
       {onBack ? (
@@ -45,7 +48,7 @@ export function Slide({
     <Screen isScrollable header={header} footer={children}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.content}>
         {artwork}
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText role="heading" variant={titleVariant} style={styles.title}>
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>

@@ -32,30 +32,31 @@ const OUTFIT_BOXES: GarmentBox[] = [
   ['burgundy-beanie', 79, 68, 18, 18],
 ];
 const MORNING_BOXES: GarmentBox[] = [
-  ['dark-jeans', 15, 50, 28, 48],
-  ['striped-shirt', 9, 19, 40, 36],
-  ['denim-jacket', 52, 24, 42, 42],
-  ['white-sneakers', 57, 71, 31, 24],
+  ['dark-jeans', 10, 38, 34, 60],
+  ['striped-shirt', 3, 0, 48, 45],
+  ['denim-jacket', 52, 8, 47, 48],
+  ['white-sneakers', 56, 66, 38, 28],
 ];
 
 interface ArtworkProps extends PropsWithChildren {
   boxes: GarmentBox[];
+  header?: ReactNode;
 }
 
 /** Takes the spare height of a slide. Decorative. */
-function Artwork({ boxes, children }: ArtworkProps): ReactElement {
+function Artwork({ boxes, header, children }: ArtworkProps): ReactElement {
   const styles = useStyles();
   const [boardSize, setBoardSize] = useState(0);
   return (
-    <View
-      aria-hidden
-      onLayout={({ nativeEvent: { layout } }) =>
-        setBoardSize(Math.min(layout.width, layout.height) - SPACING.lg)
-      }
-      style={styles.tile}
-    >
-      <View style={styles.center}>
-        <View style={{ width: boardSize, height: boardSize }}>
+    <View aria-hidden style={styles.tile}>
+      {header}
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setBoardSize(Math.min(layout.width, layout.height) - SPACING.lg)
+        }
+        style={styles.center}
+      >
+        <View style={{ position: 'absolute', width: boardSize, height: boardSize }}>
           {boxes.map(([name, left, top, width, height]) => (
             <Image
               key={name}
@@ -105,8 +106,8 @@ export function ClosetArtwork(): ReactElement {
   const icon = <Icon icon={Sparkles} size={15} />;
   return (
     <Artwork boxes={CLOSET_BOXES}>
-      <Tag icon={icon} label="Striped shirt" position={{ left: SPACING.md, top: '44%' }} />
-      <Tag icon={icon} label="Blue dress" position={{ right: SPACING.md, top: '54%' }} />
+      <Tag icon={icon} label="Striped shirt" position={{ left: SPACING.sm, top: '40%' }} />
+      <Tag icon={icon} label="Blue dress" position={{ right: SPACING.sm, top: '48%' }} />
     </Artwork>
   );
 }
@@ -126,28 +127,27 @@ export function WeatherArtwork(): ReactElement {
 export function NotificationArtwork(): ReactElement {
   const styles = useStyles();
   const temperature = useExampleTemperature();
-  return (
-    <Artwork boxes={MORNING_BOXES}>
-      <View style={styles.notification}>
-        <View style={styles.notificationIcon}>
-          <Icon icon={Bell} color="textOnLight" />
-        </View>
-        <View style={styles.notificationText}>
-          <AppText variant="bodyStrong" allowFontScaling={false} numberOfLines={1}>
-            Your outfit is ready
-          </AppText>
-          <AppText variant="caption" color="textSecondary" allowFontScaling={false} numberOfLines={1}>
-            {`Take a coat. Feels like ${temperature}.`}
-          </AppText>
-        </View>
+  const notification = (
+    <View style={styles.notification}>
+      <View style={styles.notificationIcon}>
+        <Icon icon={Bell} color="textOnLight" />
       </View>
-    </Artwork>
+      <View style={styles.notificationText}>
+        <AppText variant="bodyStrong" allowFontScaling={false} numberOfLines={1}>
+          Your outfit is ready
+        </AppText>
+        <AppText variant="caption" color="textSecondary" allowFontScaling={false} numberOfLines={1}>
+          {`Take a coat. Feels like ${temperature}.`}
+        </AppText>
+      </View>
+    </View>
   );
+  return <Artwork boxes={MORNING_BOXES} header={notification} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.card, backgroundColor: colors.garmentTile },
-  center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   tag: {
     position: 'absolute',
     flexDirection: 'row',
@@ -163,6 +163,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
     margin: SPACING.md,
+    marginBottom: 0,
     padding: SPACING.md,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.background,

@@ -50,7 +50,7 @@ function getCardText(
   if (occasionPhrase) {
     return {
       title: `No outfit ${occasionPhrase} yet`,
-      message: `You still need ${missingPhrase} to suit it.`,
+      message: `You still need ${missingPhrase}.`,
     };
   }
   return {

@@ -25,7 +25,7 @@ export function CityPrompt({ hasForecast }: { hasForecast: boolean }): ReactElem
   const navigation = useNavigation();
   const runSaveAction = useSaveAction();
   const permission = useWeatherState((state) => state.locationPermission);
-  const cause = permission === 'granted' ? "Togs can't find your location." : 'Location is off for Togs.';
+  const cause = permission === 'granted' ? "Togs can't find your location." : 'Location is off.';
   return (
     <Card style={styles.prompt}>
       <View style={styles.titleRow}>
