@@ -21,7 +21,7 @@ it('previews the published payload', async () => {
   );
 });
 
-it('gives way to Today when the user taps a widget', async () => {
+it('returns to Today when the user taps a widget', async () => {
   const addEventListener = jest.spyOn(Linking, 'addEventListener').mockClear();
   await openWidgetGuide();
   act(() => addEventListener.mock.calls.forEach(([, listener]) => listener({ url: 'togs://today' })));

@@ -27,7 +27,7 @@ const STEPS =
       ]
     : [
         'Touch and hold an empty spot on your Home Screen.',
-        'Tap Edit, then Add Widget (or tap +), and search for Togs.',
+        'Tap + or Edit, then Add Widget, and search for Togs.',
         'Swipe to choose a size, then tap Add Widget.',
       ];
 
@@ -47,7 +47,7 @@ export function WidgetGuideScreen(): ReactElement {
         <SegmentedControl options={SIZE_OPTIONS} selectedValue={size} onChange={setSize} />
         <AppText color="textSecondary">
           This is your widget right now. It follows the forecast through the day and has the new outfit ready
-          when you wake up. Tap it to open Today.
+          when you wake up. On your home screen, a tap opens Today.
         </AppText>
       </View>
       <SectionHeader title="How to add it" />

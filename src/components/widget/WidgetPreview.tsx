@@ -87,7 +87,7 @@ export function WidgetPreview({ payload, size }: { payload: WidgetPayload; size:
         <View style={styles.outfitColumn}>
           <View style={styles.headerRow}>
             <WidgetText color="textSecondary" style={styles.fill}>
-              Today’s outfit
+              {staleLabel ? 'Today' : 'Today’s outfit'}
             </WidgetText>
             {staleText}
           </View>
@@ -110,7 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   mediumWidget: { width: '100%', maxWidth: MEDIUM_WIDGET_WIDTH },
   fill: { flex: 1 },
-  weatherColumn: { width: 86 },
+  weatherColumn: { width: 94 },
   outfitColumn: { flex: 1, gap: SPACING.xs },
   headerRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   temperature: { fontSize: 40, lineHeight: 50 },
