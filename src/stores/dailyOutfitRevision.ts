@@ -57,12 +57,13 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   const items = reviseOutfit(currentItems, context, { isProvisional, chosenItemIds });
   if (!items) return withdrawOutfit(data, today, outfit);
 
-  const keepsItems = currentItems.every((item) => items.includes(item));
+  const removedItems = currentItems.filter((item) => !items.includes(item));
+  const losesGarment = removedItems.some((item) => item.category !== 'accessory');
   const isUntouched = suggestion.shownOutfitIds.length === 1 && chosenItemIds.length === 0;
   // The server chooses a better outfit from scratch than the fallback does around what is left.
-  if (isProvisional && isUntouched && !isNight && !keepsItems) return withdrawOutfit(data, today, outfit);
+  if (isProvisional && isUntouched && !isNight && losesGarment) return withdrawOutfit(data, today, outfit);
 
-  const isUnchanged = keepsItems && items.length === currentItems.length;
+  const isUnchanged = removedItems.length === 0 && items.length === currentItems.length;
   const revised = createOutfitRecord(app, { items, reason: buildReason(items, context.conditions) }, context);
   if (!isOutfitEditable(data, today, outfit)) {
     return isUnchanged ? {} : showOutfit({ ...data, ...withdrawOutfit(data, today, outfit) }, today, revised);

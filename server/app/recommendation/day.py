@@ -38,13 +38,17 @@ def build_day(request: SuggestRequest) -> Day:
         min_feels_like_c = min(min_feels_like_c, weather.min_feels_like_c)
     is_cold = min_feels_like_c < COLD_FEELS_LIKE_C
     is_wet = weather.precip_prob >= WET_PRECIP_PROB
+    # Exercise warms the body by about one step.
+    activity_offset = -1 if request.occasion is Occasion.SPORTS else 0
     conditions = weather.conditions.lower()
     return Day(
         occasion=request.occasion,
         temp_c=weather.temp_c,
         min_feels_like_c=min_feels_like_c,
         target_warmth=get_target_warmth(weather.temp_c, request.warmth_offset),
-        outerwear_target_warmth=get_target_warmth(min_feels_like_c, request.warmth_offset),
+        outerwear_target_warmth=get_target_warmth(
+            min_feels_like_c, request.warmth_offset + activity_offset
+        ),
         is_cold=is_cold,
         is_wet=is_wet,
         is_snowy=is_wet and "snow" in conditions,

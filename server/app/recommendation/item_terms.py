@@ -8,7 +8,7 @@ RESTED_DAY_COUNT = 21
 OPEN_SHOE_TYPES = frozenset({"sandals", "slippers"})
 PRECIPITATION_SCORES = {
     "boots": 0.6,
-    "heels": -0.6,
+    "heels": -1.5,
     "flats": -0.8,
     "shorts": -0.3,
     "blazer": -1.5,
@@ -40,6 +40,20 @@ def score_bare_legs(item: CandidateItem, day: Day) -> float:
     return -1.5 if item.type == "shorts" and day.is_cold else 0
 
 
+def score_practicality(item: CandidateItem, day: Day) -> float:
+    """Penalize a type that fills its slot poorly, whatever its warmth and formality."""
+    match item.type:
+        case "heels" if day.occasion is Occasion.EVERYDAY:
+            return -1.0
+        case "blazer" if day.outerwear_target_warmth >= 4:
+            return -1.5
+        case "cardigan":
+            # An outfit has one top, and many cardigans need another underneath.
+            return -0.7
+        case _:
+            return 0
+
+
 def score_occasion(item: CandidateItem, day: Day) -> float:
     minimum, maximum = PREFERRED_FORMALITY[day.occasion]
     return -1.0 * max(0, minimum - item.formality, item.formality - maximum)
@@ -51,7 +65,7 @@ def score_recency(item: CandidateItem) -> float:
     if day_count is None or day_count >= RESTED_DAY_COUNT:
         return 0
     # People repeat shoes and coats more readily than the garments next to the skin.
-    weight = 1.0 if item.category in (Category.TOP, Category.BOTTOM) else 0.6
+    weight = 1.0 if item.category in (Category.TOP, Category.BOTTOM) else 0.35
     return -weight * (1.5 / (1 + day_count) + 1.5 * (1 - day_count / RESTED_DAY_COUNT))
 
 
@@ -73,6 +87,7 @@ def score_item(item: CandidateItem, day: Day) -> float:
         score_warmth(item, day)
         + score_precipitation(item, day)
         + score_bare_legs(item, day)
+        + score_practicality(item, day)
         + score_occasion(item, day)
         + score_recency(item)
         + score_favorite(item)

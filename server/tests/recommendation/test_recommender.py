@@ -67,6 +67,16 @@ def test_rain_prefers_boots():
     assert "boots" in outfit.item_ids
 
 
+def test_everyday_rain_prefers_recent_sneakers_to_heels():
+    items = ["shirt", "skirt", "heels", build_item("sneakers", days_since_last_use=1)]
+    assert "sneakers" in recommend_outfit(items, weather=build_weather(26, 90)).item_ids
+
+
+def test_chilly_day_prefers_a_recent_coat_to_a_blazer():
+    items = ["shirt", "trousers", "heels", "blazer", build_item("coat", days_since_last_use=1)]
+    assert "coat" in recommend_outfit(items, weather=build_weather(6)).item_ids
+
+
 def test_neutral_bottom_beats_a_clashing_one():
     items = [
         build_item("t-shirt", RED),

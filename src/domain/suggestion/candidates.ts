@@ -7,8 +7,10 @@ import { isSuggestible, suitsOccasion } from './eligibility';
 import { MAX_ACCESSORY_COUNT } from './validity';
 
 const WARMTH_TOLERANCE = 1;
+const SUN_ACCESSORY_TYPES = ['sunglasses', 'cap'];
 
 export interface Candidates {
+  occasion: Occasion;
   slots: Record<Category, Item[]>;
   /** Items that every outfit must contain. Each is also in `slots`. */
   lockedItems: Item[];
@@ -62,18 +64,19 @@ function filterShoes(shoes: Item[], conditions: DayConditions): Item[] {
 
 /** For a day that needs outerwear. A coat that suits the weather outranks one that suits `occasion`. */
 export function filterCoats(outerwear: Item[], conditions: DayConditions, occasion: Occasion): Item[] {
-  const coats = preferItems(outerwear, (item) => item.type !== 'vest');
+  const isWet = conditions.outlook !== null && isPrecipitationExpected(conditions.outlook);
+  const allowsVest = occasion === 'sports' && !isWet;
+  const coats = preferItems(outerwear, (item) => allowsVest || item.type !== 'vest');
   const isRainOnly = conditions.outlook !== null && !isColdExpected(conditions.outlook);
   const suitableCoats = isRainOnly
     ? keepLowest(coats, (item) => item.warmth)
     : filterRequiredSlot(coats, conditions);
   const occasionCoats = preferItems(suitableCoats, (item) => suitsOccasion(item, occasion));
-  const isWet = conditions.outlook !== null && isPrecipitationExpected(conditions.outlook);
   return preferItems(occasionCoats, (item) => !isWet || item.type !== 'blazer');
 }
 
 function suitsSky(accessory: Item, { outlook }: DayConditions): boolean {
-  if (accessory.type !== 'sunglasses') return true;
+  if (!SUN_ACCESSORY_TYPES.includes(accessory.type)) return true;
   return outlook?.icon === 'clear-day' && !isPrecipitationExpected(outlook);
 }
 
@@ -119,6 +122,7 @@ export function filterCandidates(
   );
 
   return {
+    occasion,
     slots: {
       top: applyLock('top', filterRequiredSlot(usableTops, conditions)),
       bottom,

@@ -1,4 +1,5 @@
 import type { Item } from '../../types/item';
+import type { Occasion } from '../../types/outfit';
 import { isOnePiece } from '../garments';
 import { getWarmthDifference, type Candidates } from './candidates';
 import type { DayConditions } from './conditions';
@@ -12,6 +13,8 @@ const MAX_COMBINATION_COUNT = 8 * 8 * 7 * 7;
 const MAX_HARMONY_BONUS = 2;
 const SCORE_EPSILON = 1e-9;
 const MAX_FORMALITY_SPREAD = 2;
+const MAX_ACCESSORY_FORMALITY_DIFFERENCE = 1;
+const DATE_FORMALITY = 3;
 const BELTED_TYPES = ['jeans', 'trousers'];
 
 interface RatedItem {
@@ -47,8 +50,8 @@ function scoreOutfit(outfit: readonly RatedItem[]): number {
   return MAX_HARMONY_BONUS * (1 - clashCount / pairCount) - warmthDifference / outfit.length;
 }
 
-/** Among equal scores, consistent formality wins, then the items that have been unused longest. */
-function getTieBreaker(outfit: readonly RatedItem[]): number {
+/** Among equal scores, formality that is consistent and suits a date wins, then the items that have been unused longest. */
+function getTieBreaker(outfit: readonly RatedItem[], occasion: Occasion): number {
   let unusedDayCount = 0;
   let minFormality = Infinity;
   let maxFormality = -Infinity;
@@ -58,7 +61,9 @@ function getTieBreaker(outfit: readonly RatedItem[]): number {
     if (rated.item.formality > maxFormality) maxFormality = rated.item.formality;
   }
   const isConsistent = maxFormality - minFormality <= MAX_FORMALITY_SPREAD;
-  return unusedDayCount / outfit.length + (isConsistent ? RECENT_DAY_COUNT + 1 : 0);
+  const isUnderdressed = occasion === 'date' && minFormality < DATE_FORMALITY;
+  const styleRank = Number(isConsistent) - Number(isUnderdressed);
+  return styleRank * (RECENT_DAY_COUNT + 1) + unusedDayCount / outfit.length;
 }
 
 /** Returns the largest slot size at which the combinations fit `MAX_COMBINATION_COUNT`. */
@@ -130,7 +135,7 @@ export function findBestOutfit(
   let best: RankedOutfit | null = null;
   for (const outfit of listCombinations(candidates, conditions, history)) {
     const score = scoreOutfit(outfit);
-    const tieBreaker = getTieBreaker(outfit);
+    const tieBreaker = getTieBreaker(outfit, candidates.occasion);
     const isBetter: boolean = best === null || compareQuality(score, tieBreaker, best) > 0;
     // The penalty is the expensive part, and nothing is lower than 0.
     if (!isBetter && best?.penalty === 0) continue;
@@ -148,7 +153,7 @@ function suitsOutfit(accessory: Item, items: readonly Item[]): boolean {
   const hue = getMainHue(accessory);
   return items.every(
     (item) =>
-      Math.abs(item.formality - accessory.formality) <= MAX_FORMALITY_SPREAD &&
+      Math.abs(item.formality - accessory.formality) <= MAX_ACCESSORY_FORMALITY_DIFFERENCE &&
       getHueRelation(hue, getMainHue(item)) !== 'clashing',
   );
 }
