@@ -8,19 +8,25 @@ import { StackHeader } from '../components/common/Headers';
 import { Screen } from '../components/common/Screen';
 import { ItemForm } from '../components/itemForm/ItemForm';
 import { findItemOrDraft } from '../domain/drafts';
-import { useData } from '../hooks/useApp';
+import { useApp, useData } from '../hooks/useApp';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useItemForm } from '../hooks/useItemForm';
 import { playSuccessHaptic } from '../services/haptics';
+import { removeTemporaryFile } from '../stores/imageActions';
 import type { Item } from '../types/item';
 import type { StackScreenProps } from '../types/navigation';
 
 const header = <StackHeader title="Edit item" isModal />;
 
 function ItemEditor({ item }: { item: Item }): ReactElement {
+  const app = useApp();
   const navigation = useNavigation();
   const form = useItemForm(item);
-  const allowLeaving = useDiscardWarning({ hasChanges: form.hasChanges });
+  const { replacement } = form.photoEdits;
+  const allowLeaving = useDiscardWarning({
+    hasChanges: form.hasChanges,
+    onDiscard: () => replacement && removeTemporaryFile(app, replacement.uri),
+  });
 
   async function saveAndClose(): Promise<void> {
     if (!(await form.saveChanges())) return;
@@ -35,7 +41,7 @@ function ItemEditor({ item }: { item: Item }): ReactElement {
       header={header}
       footer={<Button label="Save changes" isLoading={form.isSaving} onPress={saveAndClose} />}
     >
-      <ItemForm form={form} onReplacePhoto={(replacement) => form.setPhotoEdits({ replacement })} />
+      <ItemForm form={form} onReplacePhoto={(photo) => form.setPhotoEdits({ replacement: photo })} />
     </Screen>
   );
 }

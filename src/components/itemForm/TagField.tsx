@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +36,7 @@ export function TagField({ form }: { form: ItemFormState }): ReactElement {
       />
       <ChipGroup>
         {tags.map((tag) => (
-          <Chip key={tag} role="checkbox" isSelected label={tag} onPress={() => toggleTag(tag)} />
+          <Chip key={tag} role="checkbox" isSelected icon={X} label={tag} onPress={() => toggleTag(tag)} />
         ))}
         {getTagSuggestions(tags, texts.tag, closetTags).map((tag) => (
           <Chip key={tag} role="checkbox" icon={Plus} label={tag} onPress={() => addSuggestion(tag)} />
