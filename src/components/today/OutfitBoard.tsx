@@ -98,7 +98,12 @@ export function OutfitBoard({
         outfits={shownOutfits}
         currentIndex={shownOutfits.indexOf(outfit)}
         renderOutfit={(pageOutfit) => (
-          <OutfitPage outfit={pageOutfit} keptItemIds={keptItemIds} onPressItem={openItemMenu} />
+          <OutfitPage
+            outfit={pageOutfit}
+            keptItemIds={keptItemIds}
+            // A press at the end of a swipe belongs to the page that has just left.
+            onPressItem={(item) => pageOutfit === outfit && openItemMenu(item)}
+          />
         )}
         onSelect={({ id }) => runSaveAction(showEarlierOutfit(app, id))}
       />

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-export const MIN_OUTFIT_HEIGHT = 190;
+export const MIN_OUTFIT_HEIGHT = 150;
 const PAN_ACTIVATION_DISTANCE = 12;
 const PAGE_CHANGE_DISTANCE = 70;
 /** A release counts as the distance that its velocity would cover in this time. */
@@ -54,7 +54,8 @@ export function OutfitPager({
 }: OutfitPagerProps): ReactElement {
   const styles = useStyles();
   const [pageWidth, setPageWidth] = useState(0);
-  const [isDragging, setIsDragging] = useState(false);
+  // With large text the screen scrolls anyway, so the outfit need not shrink.
+  const minHeight = MIN_OUTFIT_HEIGHT * useWindowDimensions().fontScale;
   const pagePosition = useSharedValue(currentIndex);
   const lastIndex = outfits.length - 1;
   useEffect(() => pagePosition.set(withTiming(currentIndex, TIMING)), [currentIndex, pagePosition]);
@@ -68,7 +69,6 @@ export function OutfitPager({
     .enabled(lastIndex > 0)
     .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
     .failOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsDragging, true))
     .onUpdate(({ translationX }) => {
       const position = currentIndex - translationX / pageWidth;
       pagePosition.set(Math.min(Math.max(position, -MAX_OVERSCROLL), lastIndex + MAX_OVERSCROLL));
@@ -76,7 +76,6 @@ export function OutfitPager({
     .onEnd(({ translationX, velocityX }, hasSucceeded) => {
       const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       const changesPage = hasSucceeded && Math.abs(distance) > PAGE_CHANGE_DISTANCE;
-      scheduleOnRN(setIsDragging, false);
       scheduleOnRN(moveByPages, changesPage ? -Math.sign(distance) : 0);
     });
 
@@ -86,12 +85,11 @@ export function OutfitPager({
 
   return (
     <GestureDetector gesture={panGesture}>
-      <View onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)} style={styles.pager}>
-        <Animated.View
-          // A drag that ends on an item must not count as a press on it.
-          pointerEvents={isDragging ? 'none' : 'auto'}
-          style={[styles.track, { width: pageWidth * outfits.length }, trackStyle]}
-        >
+      <View
+        onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
+        style={[styles.pager, { minHeight }]}
+      >
+        <Animated.View style={[styles.track, { width: pageWidth * outfits.length }, trackStyle]}>
           {outfits.map((outfit, index) => (
             <View key={outfit.id} aria-hidden={index !== currentIndex} style={styles.page}>
               {Math.abs(index - currentIndex) <= 1 && renderOutfit(outfit)}
@@ -118,7 +116,6 @@ export function OutfitPager({
 const useStyles = createThemedStyles((colors) => ({
   pager: {
     flexGrow: 1,
-    minHeight: MIN_OUTFIT_HEIGHT,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
     backgroundColor: colors.garmentTile,
