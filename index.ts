@@ -5,6 +5,7 @@ import { App } from './App';
 import { createHttpWardrobeApi } from './src/api/wardrobeApi';
 import { unavailableBillingService } from './src/services/billingService';
 import { createPhoneServices } from './src/services/phoneServices';
+import { reloadOnTimeZoneChange } from './src/services/timeZoneReload';
 import { createHttpWeatherService } from './src/services/weatherService';
 import { createAppContext } from './src/stores/appContext';
 import { defineBackgroundRefresh } from './src/stores/backgroundRefresh';
@@ -21,5 +22,6 @@ const app = createAppContext({
   billing: unavailableBillingService,
 });
 
+reloadOnTimeZoneChange();
 defineBackgroundRefresh(app);
 registerRootComponent(() => createElement(App, { app }));

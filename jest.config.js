@@ -16,7 +16,10 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset,
-    roots: ['src', 'dev', 'modules', 'plugins'].map((directory) => `<rootDir>/${directory}`),
+    testMatch: ['**/*.test.{ts,tsx,js}'],
+    modulePathIgnorePatterns: ['server', 'output', 'ios', 'android'].map(
+      (directory) => `<rootDir>/${directory}/`,
+    ),
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],

@@ -1,13 +1,9 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromiumPath } from './e2e/support/chromium';
 
 const PREVIEW_URL = 'http://localhost:8081';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-
-const chromiumPath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
 export default defineConfig({
   outputDir: 'output/playwright',
@@ -25,7 +21,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

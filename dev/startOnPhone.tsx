@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { App } from '../App';
 import { createHttpWardrobeApi } from '../src/api/wardrobeApi';
 import { createPhoneServices } from '../src/services/phoneServices';
+import { reloadOnTimeZoneChange } from '../src/services/timeZoneReload';
 import { defineBackgroundRefresh } from '../src/stores/backgroundRefresh';
 import { createDevEnvironment, getDevServerUrl } from './devEnvironment';
 import { DeveloperMenu } from './menu/DeveloperMenu';
@@ -16,6 +17,7 @@ export function startOnPhone(): void {
     createHttpWardrobeApi(getDevServerUrl(hostname)),
   );
 
+  reloadOnTimeZoneChange();
   defineBackgroundRefresh(environment.app);
   registerRootComponent(() => (
     <App app={environment.app}>

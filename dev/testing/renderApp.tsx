@@ -9,10 +9,16 @@ export function flushPromises(): Promise<void> {
   return act(() => new Promise<void>((resolve) => setImmediate(resolve)));
 }
 
+/** The tab navigator updates its state on a 32 ms timer after each tab change. */
+function waitForTabTransition(): Promise<void> {
+  return act(() => new Promise<void>((resolve) => setTimeout(resolve, 40)));
+}
+
 async function mountApp(app: TestApp): Promise<TestApp> {
   app.services.TimePicker = FakeTimePicker;
   render(<App app={app} />);
   await flushPromises();
+  await waitForTabTransition();
   return app;
 }
 
@@ -33,6 +39,7 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await flushPromises();
 }
 
-export function openTab(name: 'Today' | 'Closet' | 'Outfits' | 'Stats'): Promise<void> {
-  return pressControl(name, 'tab');
+export async function openTab(name: 'Today' | 'Closet' | 'Outfits' | 'Stats'): Promise<void> {
+  await pressControl(name, 'tab');
+  await waitForTabTransition();
 }

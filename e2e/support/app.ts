@@ -38,9 +38,9 @@ export function openTab(page: Page, name: 'Today' | 'Closet' | 'Outfits' | 'Stat
 /** Writes output/screenshots/<variant>/<name>.png once the images have loaded. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(400);
-  await page.waitForFunction(() =>
-    [...document.images].every(
-      (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
+  await page.evaluate(() =>
+    Promise.allSettled(
+      [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
     ),
   );
   await page.screenshot({ path: `output/screenshots/${getVariant()}/${name}.png` });

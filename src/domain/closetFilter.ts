@@ -54,11 +54,11 @@ export function hasStatus(item: Item, status: ClosetStatus): boolean {
 
 export function filterItems(items: readonly Item[], filter: ClosetFilter): Item[] {
   const { status, favoritesOnly, colorFamilies, tags } = filter;
-  // A final "s" is dropped so that "shirts" finds a shirt.
+  // A plural ending is dropped so that "shirts" finds a shirt.
   const words = normalizeSearchText(filter.query)
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => word.replace(/(?<=...)s$/, ''));
+    .map((word) => (word.length > 3 ? word.replace(/e?s$/, '') : word));
   return items.filter(
     (item) =>
       hasStatus(item, status) &&

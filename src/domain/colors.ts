@@ -22,17 +22,29 @@ export function convertHexToOklab(hex: string): { l: number; a: number; b: numbe
 const anchors = NAMED_COLORS.map((color) => ({ color, ...convertHexToOklab(color.hex) }));
 const namedColorCache = new Map<string, NamedColor>();
 
+/** A plain loop: without a JIT, callbacks and `**` make this several times slower. */
+function findNearestColor(hex: string): NamedColor {
+  const { l, a, b } = convertHexToOklab(hex);
+  let nearestColor: NamedColor | undefined;
+  let nearestDistance = Infinity;
+  for (const anchor of anchors) {
+    const deltaL = anchor.l - l;
+    if (deltaL * deltaL >= nearestDistance) continue;
+    const deltaA = anchor.a - a;
+    const deltaB = anchor.b - b;
+    const distance = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+    if (distance < nearestDistance) {
+      nearestColor = anchor.color;
+      nearestDistance = distance;
+    }
+  }
+  if (!nearestColor) throw new Error('NAMED_COLORS must not be empty');
+  return nearestColor;
+}
+
 /** Returns the palette entry nearest to `hex` in OKLab. */
 export function findNamedColor(hex: string): NamedColor {
-  const cached = namedColorCache.get(hex);
-  if (cached) return cached;
-
-  const { l, a, b } = convertHexToOklab(hex);
-  const getDistance = (anchor: (typeof anchors)[number]): number =>
-    (anchor.l - l) ** 2 + (anchor.a - a) ** 2 + (anchor.b - b) ** 2;
-  const { color } = anchors.reduce((nearest, anchor) =>
-    getDistance(anchor) < getDistance(nearest) ? anchor : nearest,
-  );
+  const color = namedColorCache.get(hex) ?? findNearestColor(hex);
   namedColorCache.set(hex, color);
   return color;
 }

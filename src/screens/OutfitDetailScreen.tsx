@@ -117,7 +117,7 @@ export function OutfitDetailScreen({
       </View>
       {outfit.reason !== null && <AppText style={styles.reason}>{outfit.reason}</AppText>}
       <SectionHeader title={formatCount(items.length, 'item')} />
-      <Columns columnCount={Math.min(Math.max(items.length, 3), 5)}>
+      <Columns columnCount={items.length === 4 ? 4 : 3}>
         {items.map((item) => (
           <ItemTile key={item.id} item={item} onPress={openItem} />
         ))}

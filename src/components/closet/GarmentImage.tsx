@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDisplayedImagePath, showsCutout } from '../../domain/garments';
@@ -17,7 +17,7 @@ interface GarmentImageProps {
 }
 
 /** Fills its parent with an item's displayed image, or a placeholder when the file is missing. */
-export function GarmentImage({
+export const GarmentImage = memo(function GarmentImage({
   images,
   isFullSize,
   contentFit = 'contain',
@@ -45,7 +45,7 @@ export function GarmentImage({
       style={[styles.image, !showsCutout(images) && styles.photo]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   image: { flex: 1, pointerEvents: 'none' },

@@ -1,12 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 
 /** One scrolling line of chips. It extends over its parent's screen margins to the screen edges. */
-export function ChipRow({ children }: PropsWithChildren): ReactElement {
+export function ChipRow({ ref, children }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -35,7 +35,7 @@ export function FieldRow({
   const content = (
     <>
       {icon && <Icon icon={icon} color={labelColor} />}
-      <View style={[styles.labels, value !== undefined && !description && styles.labelsBesideValue]}>
+      <View style={styles.labels}>
         <AppText color={labelColor}>{label}</AppText>
         {description ? (
           <AppText variant="caption" color="textSecondary">
@@ -75,7 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
-  labelsBesideValue: { flexShrink: 0, maxWidth: '60%' },
+  labels: { flexGrow: 1, flexShrink: 1, minWidth: '30%', paddingVertical: SPACING.xs },
   value: { flexShrink: 1, textAlign: 'right' },
 }));

@@ -24,7 +24,7 @@ export function LockedSection({ children }: PropsWithChildren): ReactElement {
       <BlurView
         blurTarget={blurTarget}
         blurMethod="dimezisBlurView"
-        intensity={45}
+        intensity={36}
         tint={scheme}
         style={StyleSheet.absoluteFill}
       />
@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { padding: SCREEN_MARGIN, pointerEvents: 'none', backgroundColor: colors.background },
   notice: {
     position: 'absolute',
-    top: 72,
+    top: 132,
     left: SPACING.xxl + SPACING.sm,
     right: SPACING.xxl + SPACING.sm,
     alignItems: 'center',

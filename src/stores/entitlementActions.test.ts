@@ -1,0 +1,26 @@
+import { createTestApp, restartTestApp } from '../../dev/testing/testApp';
+import { FREE_ENTITLEMENT } from '../services/billingService';
+import { hasPremium, refreshEntitlement } from './entitlementActions';
+
+it('keeps premium after an offline restart', async () => {
+  const { services } = await createTestApp({ isPremium: true });
+  services.billing.isUnreachable = true;
+  const app = await restartTestApp(services);
+  await refreshEntitlement(app);
+  expect(hasPremium(app)).toBe(true);
+});
+
+it('ends cached premium at its expiry while offline', async () => {
+  const app = await createTestApp({ isPremium: true });
+  app.services.billing.isUnreachable = true;
+  app.services.setNow(new Date(2028, 1, 1));
+  await refreshEntitlement(app);
+  expect(hasPremium(app)).toBe(false);
+});
+
+it('ends premium when the store reports a lapse', async () => {
+  const app = await createTestApp({ isPremium: true });
+  app.services.billing.entitlement = FREE_ENTITLEMENT;
+  await refreshEntitlement(app);
+  expect(hasPremium(app)).toBe(false);
+});
