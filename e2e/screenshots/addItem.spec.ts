@@ -87,3 +87,18 @@ test('bulk add and edit', async ({ page }) => {
   await pressButton(page, /^Edit/);
   await captureScreen(page, 'edit-item');
 });
+
+test('bulk add without photos', async ({ page }) => {
+  await openApp(page);
+  await addPhotos(page, ['shirt', 'shoes']);
+  await expect(page.getByText('2 of 2 ready')).toBeVisible();
+  for (const remainingCount of [1, 0]) {
+    await page
+      .getByRole('button', { name: /^Remove/ })
+      .first()
+      .click();
+    await pressButton(page, 'Discard');
+    await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(remainingCount);
+  }
+  await captureScreen(page, 'bulk-add-empty');
+});

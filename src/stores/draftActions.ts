@@ -70,23 +70,14 @@ export async function saveDrafts(app: AppContext, draftIds: readonly string[]): 
 
 export async function discardDrafts(app: AppContext, draftIds: readonly string[]): Promise<void> {
   let fileNames: string[] = [];
-  await app.data.update(({ items, drafts }) => {
-    // A draft that is also an item shares its files with it.
-    fileNames = getRecords(drafts, draftIds)
-      .filter((draft) => !items.has(draft.id))
-      .flatMap(getImagePaths);
+  await app.data.update(({ drafts }) => {
+    fileNames = getRecords(drafts, draftIds).flatMap(getImagePaths);
     return { drafts: removeRecords(drafts, draftIds) };
   });
   await removeImageFiles(app, fileNames);
 }
 
-/** Completes what the previous process left unfinished. Never rejects. */
+/** Adds the photos of a picker that was open when Android destroyed the activity. Never rejects. */
 export async function recoverDrafts(app: AppContext): Promise<void> {
-  const { items, drafts } = app.data.getState();
-  // A save writes the item before it removes the draft, so an interrupted save leaves both.
-  const savedDraftIds = [...drafts.keys()].filter((id) => items.has(id));
-  await Promise.allSettled([
-    discardDrafts(app, savedDraftIds),
-    app.services.photos.recoverPendingPhotos().then((photos) => addDrafts(app, photos)),
-  ]);
+  await addDrafts(app, await app.services.photos.recoverPendingPhotos().catch(() => []));
 }

@@ -1,16 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FREE_ITEM_LIMIT } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
 import { useAnalysis, useWaitReason } from '../../hooks/useAnalysisStatus';
 import { usePaywall } from '../../hooks/usePaywall';
-import { RADIUS, SPACING } from '../../styles/metrics';
-import { createThemedStyles } from '../../styles/theme';
+import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { ProgressBar } from '../common/ProgressBar';
 import { WaitBanner } from '../itemForm/WaitBanner';
 
 interface BatchStatusProps {
@@ -21,7 +21,6 @@ interface BatchStatusProps {
 
 /** The progress bar of a bulk add, and what keeps any of its photos out of the closet. */
 export function BatchStatus({ photoCount, analyzedCount, overLimitCount }: BatchStatusProps): ReactElement {
-  const styles = useStyles();
   const openPaywall = usePaywall();
   const waitReason = useWaitReason();
   const failedImportCount = useAnalysis((state) => state.failedImportCount);
@@ -35,17 +34,7 @@ export function BatchStatus({ photoCount, analyzedCount, overLimitCount }: Batch
           Tap a photo to edit it
         </AppText>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Photos ready"
-        aria-valuemin={0}
-        aria-valuemax={photoCount}
-        aria-valuenow={analyzedCount}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${(100 * analyzedCount) / photoCount}%` }]} />
-      </View>
+      <ProgressBar label="Photos ready" percent={Math.round((100 * analyzedCount) / photoCount)} />
       {waitReason && !isComplete && <WaitBanner reason={waitReason} />}
       {failedImportCount > 0 && (
         <Banner
@@ -67,8 +56,8 @@ export function BatchStatus({ photoCount, analyzedCount, overLimitCount }: Batch
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  container: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md, paddingBottom: SPACING.sm },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -76,12 +65,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  track: {
-    height: 8,
-    marginBottom: SPACING.xs,
-    overflow: 'hidden',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
-  },
-  bar: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.textPrimary },
-}));
+});

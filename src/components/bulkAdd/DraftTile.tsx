@@ -12,7 +12,6 @@ import type { Item } from '../../types/item';
 import { ItemTile } from '../closet/ItemTile';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Skeleton } from '../common/Skeleton';
 import { Touchable } from '../common/Touchable';
 
 interface DraftTileProps {
@@ -74,16 +73,16 @@ export const DraftTile = memo(function DraftTile({ draft, onPress, onRemove }: D
   );
 });
 
-/** A photo that is still being resized. */
-export function DraftTileSkeleton(): ReactElement {
+/** A photo that is still being resized. It does not pulse, because a batch shows dozens at once. */
+export const DraftTileSkeleton = memo(function DraftTileSkeleton(): ReactElement {
   const styles = useStyles();
   return (
     <View>
-      <Skeleton style={styles.skeletonTile} />
+      <View style={styles.skeletonTile} />
       <View style={styles.caption} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   caption: { minHeight: 44, padding: SPACING.xs },
@@ -105,5 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.xs,
   },
   removeCircle: { padding: 5, borderRadius: RADIUS.pill, backgroundColor: colors.background },
-  skeletonTile: { aspectRatio: 1 },
+  skeletonTile: { aspectRatio: 1, borderRadius: RADIUS.tile, backgroundColor: colors.surface },
 }));
