@@ -118,7 +118,7 @@ def convert_oklab_to_hex(oklab: NDArray[np.float64]) -> str:
     srgb = np.where(
         linear_rgb <= 0.0031308, linear_rgb * 12.92, 1.055 * linear_rgb ** (1 / 2.4) - 0.055
     )
-    return "#" + np.round(srgb * 255).astype(np.uint8).tobytes().hex().upper()
+    return "#" + bytes(np.round(srgb * 255).astype(np.uint8)).hex().upper()
 
 
 @cache

@@ -53,7 +53,7 @@ def composite_garment(
         light = cv2.convertScaleAbs(shadow, alpha=-rng.uniform(0.1, 0.65), beta=255)
         background = cv2.multiply(background, cv2.merge([light] * 3), scale=1 / 255)
     weights: FloatArray = alpha.astype(np.float32) / 255
-    return cv2.blendLinear(garment, background, weights, 1 - weights)
+    return np.asarray(cv2.blendLinear(garment, background, weights, 1 - weights))
 
 
 def vary_lighting(image: ByteArray, rng: Generator) -> ByteArray:

@@ -11,7 +11,8 @@ from app.vision.arrays import ByteArray
 from training.dataset import LabeledPhoto, read_mask, read_rgb
 
 MIN_PATCH_RADIUS = 44
-MAX_PATCH_COUNT = 2500
+MAX_SOURCE_PHOTO_COUNT = 3000
+MIN_PATTERN_DEVIATION = 24
 
 
 def crop_largest_square(photo: ByteArray, region: ByteArray) -> ByteArray | None:
@@ -32,7 +33,7 @@ def shift_hue(image: ByteArray, rng: Generator) -> ByteArray:
 
 def tile_patch(patch: ByteArray, size: int, rng: Generator) -> ByteArray:
     """Mirror-tile `patch` over a square of `size` px, with a random rotation and scale."""
-    scale = size / max(patch.shape[0], 200) * rng.uniform(0.7, 1.8)
+    scale = size / max(patch.shape[0], 200) * float(np.exp(rng.uniform(-0.7, 0.7)))
     angle = rng.uniform(0, 360) if rng.random() < 0.5 else 90 * rng.integers(4) + rng.normal(0, 4)
     center = rng.uniform(0, patch.shape[0], 2).tolist()
     matrix = cv2.getRotationMatrix2D(center, float(angle), scale)
@@ -55,22 +56,23 @@ def draw_shape_mask(size: int, center: Sequence[float], extent: float, rng: Gene
 
 
 class BackgroundGenerator:
-    """Combines textures, floors cropped from photos, and fabrics that resemble bed sheets."""
+    """Combines textures, floors cropped from photos, and patterned fabrics as bed sheets."""
 
     def __init__(self, photos: Sequence[LabeledPhoto], texture_paths: Sequence[Path]) -> None:
         self.textures = [read_rgb(path) for path in texture_paths]
         self.floors: list[ByteArray] = []
         self.fabrics: list[ByteArray] = []
-        for photo in photos[:MAX_PATCH_COUNT]:
+        for photo in photos[:MAX_SOURCE_PHOTO_COUNT]:
             pixels, mask = read_rgb(photo.photo_path), read_mask(photo.mask_path)
             if (floor := crop_largest_square(pixels, ~mask)) is not None:
                 self.floors.append(floor)
-            if (fabric := crop_largest_square(pixels, mask)) is not None:
+            fabric = crop_largest_square(pixels, mask)
+            if fabric is not None and fabric.std(axis=(0, 1)).max() > MIN_PATTERN_DEVIATION:
                 self.fabrics.append(fabric)
 
     def draw_surface(self, size: int, rng: Generator) -> ByteArray:
         sources = (self.textures, self.floors, self.fabrics)
-        patches = sources[rng.choice(3, p=(0.35, 0.4, 0.25))] or self.textures
+        patches = sources[rng.choice(3, p=(0.3, 0.35, 0.35))] or self.textures
         surface = tile_patch(patches[rng.integers(len(patches))], size, rng)
         return shift_hue(surface, rng) if rng.random() < 0.3 else surface
 

@@ -26,7 +26,7 @@ class SceneStage(nn.Module):
         self.network = network
 
     def forward(self, image: Tensor) -> tuple[Tensor, ...]:
-        mask_logits, type_logits, color_logits = self.network(normalize_images(image[None]))
+        mask_logits, type_logits, color_logits, _ = self.network(normalize_images(image[None]))
         return mask_logits[0, 0], type_logits[0], color_logits[0]
 
 
@@ -40,7 +40,7 @@ class CloseUpStage(nn.Module):
 
     def forward(self, image: Tensor, prior_mask: Tensor) -> tuple[Tensor, ...]:
         images = normalize_images(image[None])
-        mask_logits, type_logits, color_logits = self.network(functional.avg_pool2d(images, 2))
+        mask_logits, type_logits, color_logits, _ = self.network(functional.avg_pool2d(images, 2))
         coarse_mask = torch.lerp(mask_logits.sigmoid(), prior_mask[None, None], PRIOR_MASK_WEIGHT)
         coarse_mask = functional.interpolate(coarse_mask, size=CLOSE_UP_SIZE, mode="bilinear")
         return self.refiner(images, coarse_mask)[0, 0], type_logits[0], color_logits[0]

@@ -7,21 +7,36 @@ from torch.nn import functional
 from app.vision.labels import CATEGORY_BY_TYPE_NAME, NO_GARMENT_INDEX, TYPE_NAMES_BY_CATEGORY
 from training.samples import MISSING_LABEL
 
+OUTLINE_WEIGHT = 3
+UNRELIABLE_MASK_WEIGHT = 0.6
+
 _CATEGORIES = list(TYPE_NAMES_BY_CATEGORY)
 CATEGORY_INDEX_BY_TYPE = torch.tensor(
     [*map(_CATEGORIES.index, CATEGORY_BY_TYPE_NAME.values()), len(_CATEGORIES)]
 )
 
 
-def compute_mask_loss(logits: Tensor, targets: Tensor, sample_weights: Tensor) -> Tensor:
-    """Cross-entropy plus soft IoU, which gives small garments as much weight as large ones."""
+def compute_mask_loss(logits: Tensor, masks: Tensor, is_reliable: Tensor) -> Tensor:
+    """Cross-entropy that stresses outlines and thin parts, plus soft IoU.
+
+    An unreliable mask errs mostly by including background, so its garment pixels count only as
+    far as the network agrees with them.
+    """
     axes = (1, 2, 3)
-    cross_entropy = functional.binary_cross_entropy_with_logits(logits, targets, reduction="none")
+    targets = functional.avg_pool2d(masks, masks.shape[-1] // logits.shape[-1])
     probabilities = logits.sigmoid()
-    intersection = (probabilities * targets).mean(axes)
-    union = (probabilities + targets).mean(axes) - intersection
+    neighborhood = functional.interpolate(
+        functional.avg_pool2d(targets, 8, ceil_mode=True), targets.shape[2:], mode="bilinear"
+    )
+    reliable_weights = 1 + OUTLINE_WEIGHT * (neighborhood - targets).abs()
+    unreliable_weights = UNRELIABLE_MASK_WEIGHT * (1 - 0.9 * targets * (1 - probabilities.detach()))
+    weights = torch.where(is_reliable[:, None, None, None], reliable_weights, unreliable_weights)
+
+    cross_entropy = functional.binary_cross_entropy_with_logits(logits, targets, weights)
+    intersection = (weights * probabilities * targets).mean(axes)
+    union = (weights * (probabilities + targets)).mean(axes) - intersection
     iou_loss = 1 - (intersection + 0.01) / (union + 0.01)
-    return ((cross_entropy.mean(axes) + iou_loss) * sample_weights).mean()
+    return cross_entropy + (iou_loss * weights.mean(axes)).mean()
 
 
 def compute_class_loss(logits: Tensor, targets: Tensor) -> Tensor:

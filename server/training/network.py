@@ -11,13 +11,14 @@ from training.backbone import MobileNetV3, build_normalized_conv
 
 IMAGENET_MEAN = (0.485, 0.456, 0.406)
 IMAGENET_STANDARD_DEVIATION = (0.229, 0.224, 0.225)
-MASK_STRIDE = 2
+CONTRAST_CHANNELS = 16
 
 
 class Prediction(NamedTuple):
     mask_logits: Tensor
     type_logits: Tensor
     color_logits: Tensor
+    draft_mask_logits: Tensor
 
 
 def normalize_images(images: Tensor) -> Tensor:
@@ -47,6 +48,26 @@ class DecoderStage(nn.Module):
         return output
 
 
+class AppearanceContrast(nn.Module):
+    """Measures how far each location's color and texture are from the garment's average.
+
+    A convolution cannot compare a patch with the rest of the garment, which is what separates a
+    plain sleeve from a patterned bed sheet.
+    """
+
+    def __init__(self, feature_channels: int) -> None:
+        super().__init__()
+        self.embed = nn.Sequential(
+            *build_normalized_conv(feature_channels + 3, CONTRAST_CHANNELS, 1)
+        )
+
+    def forward(self, features: Tensor, thumbnails: Tensor, draft_mask: Tensor) -> Tensor:
+        # The factor brings the pixels to the magnitude of the backbone's features.
+        appearance: Tensor = self.embed(torch.cat([features, 8 * thumbnails], dim=1))
+        average = pool_weighted(functional.avg_pool2d(appearance, 4), draft_mask.square())
+        return (appearance - average[:, :, None, None]).abs()
+
+
 class GarmentNetwork(nn.Module):
     def __init__(self) -> None:
         super().__init__()
@@ -54,8 +75,10 @@ class GarmentNetwork(nn.Module):
         self.bottleneck = nn.Sequential(*build_normalized_conv(960, 96, 1))
         self.context = nn.Linear(960, 96)
         self.stride_16 = DecoderStage(96, 112, 64)
-        self.stride_8 = DecoderStage(64, 40, 32)
-        self.stride_4 = DecoderStage(32, 24, 16)
+        self.draft_mask_head = nn.Conv2d(64, 1, 1)
+        self.contrast = AppearanceContrast(24)
+        self.stride_8 = DecoderStage(64, 40 + CONTRAST_CHANNELS, 32)
+        self.stride_4 = DecoderStage(32, 24 + CONTRAST_CHANNELS, 16)
         self.mask_head = nn.Sequential(nn.Conv2d(16, 4, 3, padding=1), nn.PixelShuffle(2))
         self.type_head = nn.Sequential(nn.Dropout(0.3), nn.Linear(1280, TYPE_CLASS_COUNT))
         # ImageNet features are largely invariant to color, so the head also sees raw pixels.
@@ -77,12 +100,17 @@ class GarmentNetwork(nn.Module):
         context = self.context(deep_features.mean((2, 3)))[:, :, None, None]
         decoded = functional.relu(self.bottleneck(deep_features) + context)
         decoded = self.stride_16(decoded, features[12])
-        decoded = self.stride_8(decoded, features[6])
-        mask_logits = self.mask_head(self.stride_4(decoded, features[3]))
+        draft_mask_logits = self.draft_mask_head(decoded)
+        thumbnails = functional.avg_pool2d(images, 4)
+        contrast = self.contrast(features[3], thumbnails, draft_mask_logits.detach().sigmoid())
+        half_contrast = functional.avg_pool2d(contrast, 2)
+        decoded = self.stride_8(decoded, torch.cat([features[6], half_contrast], dim=1))
+        decoded = self.stride_4(decoded, torch.cat([features[3], contrast], dim=1))
+        mask_logits = self.mask_head(decoded)
 
         mask = mask_logits.detach().sigmoid()
         embedding = self.backbone.classifier(pool_weighted(deep_features, mask + 0.1))
-        pixels = self.pixel_encoder(functional.avg_pool2d(images, 8))
+        pixels = self.pixel_encoder(functional.avg_pool2d(thumbnails, 2))
         color_features = [
             pool_weighted(pixels, mask),
             pool_weighted(pixels, 1 - mask),
@@ -90,4 +118,4 @@ class GarmentNetwork(nn.Module):
             pool_weighted(features[12], mask),
         ]
         color_logits = self.color_head(torch.cat(color_features, dim=1))
-        return Prediction(mask_logits, self.type_head(embedding), color_logits)
+        return Prediction(mask_logits, self.type_head(embedding), color_logits, draft_mask_logits)

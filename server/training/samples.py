@@ -29,16 +29,15 @@ from training.dataset import (
 
 MISSING_LABEL = -100
 EMPTY_SCENE_PROBABILITY = 0.05
-COMPOSITE_PROBABILITY = 0.4
+COMPOSITE_PROBABILITY = 0.55
 ACCESSORY_COMPOSITE_PROBABILITY = 0.92
-UNCERTAIN_MASK_WEIGHT = 0.4
 COLOR_NAMES = (*COLOR_FAMILIES, "multi")
 
 
 class Sample(NamedTuple):
     image: ByteArray
     mask: ByteArray
-    mask_weight: float
+    has_reliable_mask: bool
     type_index: int
     color_index: int
 
@@ -78,7 +77,7 @@ class SampleGenerator:
         if rng.random() < EMPTY_SCENE_PROBABILITY:
             scene = self.backgrounds.draw_empty_scene(2 * size, rng)
             sample = Sample(
-                scene, np.zeros_like(scene[..., 0]), 1.0, NO_GARMENT_INDEX, MISSING_LABEL
+                scene, np.zeros_like(scene[..., 0]), True, NO_GARMENT_INDEX, MISSING_LABEL
             )
         else:
             photo = self.photos[rng.choice(len(self.photos), p=self.probabilities)]
@@ -111,7 +110,7 @@ class SampleGenerator:
         return Sample(
             image=image,
             mask=mask,
-            mask_weight=1.0 if photo.has_reliable_mask else UNCERTAIN_MASK_WEIGHT,
+            has_reliable_mask=photo.has_reliable_mask,
             type_index=TYPE_NAMES.index(photo.type_name) if photo.type_name else MISSING_LABEL,
             color_index=color_index,
         )

@@ -6,12 +6,11 @@ from pathlib import Path
 import torch
 from numpy.random import Generator
 from torch import Tensor
-from torch.nn import functional
 from torch.utils.data import default_collate
 
 from app.vision.framing import CLOSE_UP_SIZE, SCENE_SIZE
 from training.losses import compute_category_loss, compute_class_loss, compute_mask_loss
-from training.network import MASK_STRIDE, GarmentNetwork, normalize_images
+from training.network import GarmentNetwork, normalize_images
 from training.optimization import optimize_network
 from training.samples import SampleGenerator
 
@@ -29,8 +28,8 @@ class View:
     step_count: int
 
 
-SCENE_VIEW = View(SCENE_SIZE, is_close_up=False, mask_loss_weight=6, step_count=7000)
-CLOSE_UP_VIEW = View(CLOSE_UP_SIZE // 2, is_close_up=True, mask_loss_weight=4, step_count=5500)
+SCENE_VIEW = View(SCENE_SIZE, is_close_up=False, mask_loss_weight=5, step_count=5000)
+CLOSE_UP_VIEW = View(CLOSE_UP_SIZE // 2, is_close_up=True, mask_loss_weight=4, step_count=3900)
 
 
 def train_network(view: View, data_directory: Path, checkpoint_path: Path, seed: int) -> None:
@@ -60,11 +59,15 @@ def train_network(view: View, data_directory: Path, checkpoint_path: Path, seed:
             [samples.draw_sample(view.size, view.is_close_up, rng) for _ in range(BATCH_SIZE)]
         )
         prediction = network(normalize_images(batch.image))
-        masks = functional.avg_pool2d(batch.mask[:, None] / 255, MASK_STRIDE)
-        mask_loss = compute_mask_loss(prediction.mask_logits, masks, batch.mask_weight.float())
+        masks = batch.mask[:, None] / 255
+        mask_loss, draft_mask_loss = (
+            compute_mask_loss(logits, masks, batch.has_reliable_mask)
+            for logits in (prediction.mask_logits, prediction.draft_mask_logits)
+        )
         return torch.stack(
             [
                 view.mask_loss_weight * mask_loss,
+                0.5 * draft_mask_loss,
                 compute_class_loss(prediction.type_logits, batch.type_index),
                 0.5 * compute_category_loss(prediction.type_logits, batch.type_index),
                 compute_class_loss(prediction.color_logits, batch.color_index),
