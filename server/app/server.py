@@ -1,5 +1,6 @@
 """Runs the application with the real model under Uvicorn."""
 
+import gc
 import logging
 import warnings
 
@@ -21,6 +22,8 @@ def configure_logging() -> None:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings(Settings)
+    # Keeps the imported modules out of full collections, which would pause a request for 60 ms.
+    gc.freeze()
     return create_app(
         settings, lambda: OnnxGarmentAnalyzer(thread_count=settings.inference_thread_count)
     )
