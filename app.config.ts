@@ -49,6 +49,10 @@ const config: ExpoConfig = {
     './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     'expo-background-task',
+    // An app built with Xcode 27 crashes at launch without the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Android would mirror the English interface on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-image-picker',
       {
@@ -63,7 +67,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Togs uses your approximate location only to get the forecast.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. expo-location links Core Motion, and App Store Connect rejects the upload without this key.
+        motionUsagePermission: 'Togs does not read your motion or fitness activity.',
       },
     ],
     [

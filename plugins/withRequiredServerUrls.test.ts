@@ -21,8 +21,8 @@ it.each([{ NODE_ENV: 'production' }, { EAS_BUILD_PROFILE: 'preview' }, { EAS_BUI
   },
 );
 
-it('rejects a URL without a scheme', () => {
-  const environment = { NODE_ENV: 'production', ...URLS, EXPO_PUBLIC_API_URL: 'api.example.com' };
+it.each(['api.example.com', 'http://api.example.com'])('rejects the URL %s', (url) => {
+  const environment = { NODE_ENV: 'production', ...URLS, EXPO_PUBLIC_API_URL: url };
 
   expect(() => assertServerUrls(environment)).toThrow('URL in EXPO_PUBLIC_API_URL.');
 });

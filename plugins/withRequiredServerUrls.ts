@@ -11,16 +11,16 @@ function isReleaseBuild({ NODE_ENV, EAS_BUILD_PROFILE = 'development' }: Environ
 
 export function assertServerUrls(environment: Environment): void {
   if (!isReleaseBuild(environment)) return;
-  const invalidNames = REQUIRED_VARIABLES.filter((name) => !/^https?:\/\/\S+$/.test(environment[name] ?? ''));
+  const invalidNames = REQUIRED_VARIABLES.filter((name) => !/^https:\/\/\S+$/.test(environment[name] ?? ''));
   if (invalidNames.length > 0) {
     throw new Error(
-      `A production build requires an http(s) URL in ${invalidNames.join(' and ')}. ` +
+      `A production build requires an https URL in ${invalidNames.join(' and ')}. ` +
         'See docs/building-for-a-phone.md.',
     );
   }
 }
 
-/** The URLs are inlined into the bundle and have no default, so a release without them would be unusable. */
+/** The URLs are inlined into the bundle and have no default, and a release build blocks cleartext HTTP. */
 const withRequiredServerUrls: ConfigPlugin = (config) => {
   assertServerUrls(process.env);
   return config;

@@ -78,6 +78,7 @@ describe('sources', () => {
 
 describe('iOS project', () => {
   let project;
+  let infoPlist;
   const findTarget = (name) => IOSConfig.Target.findNativeTargetByName(project, name)[1];
   const listPhaseFiles = (target, type, name) => {
     const { value } = target.buildPhases.find(({ comment }) => comment === name);
@@ -88,6 +89,7 @@ describe('iOS project', () => {
 
   before(() => {
     project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+    infoPlist = readPlist('ios/Togs/Info.plist');
   });
 
   it('has the app and one widget extension', () => {
@@ -101,10 +103,13 @@ describe('iOS project', () => {
     );
   });
 
-  it('builds the extension before the app and embeds it before the script phases', () => {
+  it('builds the extension before the app', () => {
+    assert.equal(findTarget('Togs').dependencies.length, 1);
+  });
+
+  it('embeds the extension before the script phases', () => {
     const app = findTarget('Togs');
     const phaseNames = app.buildPhases.map(({ comment }) => comment);
-    assert.equal(app.dependencies.length, 1);
     assert.deepEqual(listPhaseFiles(app, 'PBXCopyFilesBuildPhase', 'Copy Files'), [`${EXTENSION}.appex`]);
     assert.equal(phaseNames.indexOf('Copy Files'), phaseNames.indexOf('Resources') + 1);
   });
@@ -142,32 +147,41 @@ describe('iOS project', () => {
   });
 
   it('gives both targets the same App Group and versions', () => {
-    const app = readPlist('ios/Togs/Info.plist');
-    const extension = readPlist(`ios/${EXTENSION}/${EXTENSION}-Info.plist`);
-    assert.equal(app.TogsAppGroup, APP_GROUP);
+    const extensionInfoPlist = readPlist(`ios/${EXTENSION}/${EXTENSION}-Info.plist`);
+    assert.equal(infoPlist.TogsAppGroup, APP_GROUP);
     for (const key of ['TogsAppGroup', 'CFBundleShortVersionString', 'CFBundleVersion']) {
-      assert.equal(extension[key], app[key], key);
+      assert.equal(extensionInfoPlist[key], infoPlist[key], key);
     }
   });
 
-  it('describes only the permissions that the app uses', () => {
-    const keys = Object.keys(readPlist('ios/Togs/Info.plist')).filter((key) =>
-      key.endsWith('UsageDescription'),
-    );
+  it('has a usage description only for the APIs that the binary links', () => {
+    const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
     assert.deepEqual(keys.sort(), [
       'NSCameraUsageDescription',
       // expo-dev-client removes this key from a release build.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // expo-location links Core Motion.
+      'NSMotionUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
 
-  it('allows background refresh, backups of the records and the togs scheme', () => {
-    const infoPlist = readPlist('ios/Togs/Info.plist');
+  it('adopts the UIScene life cycle', () => {
+    assert.ok(infoPlist.UIApplicationSceneManifest);
+    assert.match(readText('ios/Togs/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+  });
+
+  it('allows background refresh', () => {
     assert.deepEqual(infoPlist.UIBackgroundModes.sort(), ['fetch', 'processing']);
+  });
+
+  it('includes the records in device backups', () => {
     assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+  });
+
+  it('opens the togs scheme', () => {
     assert.ok(infoPlist.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('togs')));
   });
 
@@ -226,6 +240,10 @@ describe('Android project', () => {
     }
   });
 
+  it('keeps a left-to-right layout in every system language', () => {
+    assert.match(readText('android/app/src/main/res/values/strings.xml'), /_supportsRTL"[^>]*>false</);
+  });
+
   it('raises the AsyncStorage limit', () => {
     assert.deepEqual(readText('android/gradle.properties').match(/AsyncStorage_db_size.*/g), [
       'AsyncStorage_db_size_in_MB=64',
@@ -244,7 +262,7 @@ describe('Android project', () => {
 
 describe('production build', () => {
   const EMPTY_URLS = { EXPO_PUBLIC_API_URL: '', EXPO_PUBLIC_WEATHER_URL: '' };
-  const EXPECTED_MESSAGE = /requires an http\(s\) URL in EXPO_PUBLIC_API_URL and EXPO_PUBLIC_WEATHER_URL/;
+  const EXPECTED_MESSAGE = /requires an https URL in EXPO_PUBLIC_API_URL and EXPO_PUBLIC_WEATHER_URL/;
 
   it('stops expo export when the server URLs are missing', () => {
     const { status, stderr } = spawnCommand('npx', ['expo', 'export'], EMPTY_URLS);
