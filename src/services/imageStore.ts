@@ -13,17 +13,19 @@ export interface ImageStore {
 }
 
 export function createPhoneImageStore(): ImageStore {
-  const directory = new Directory(Paths.document, 'images');
+  const directory = new Directory(Paths.document, 'images/');
   directory.create({ idempotent: true });
+  const directoryUri = directory.uri;
   const getFile = (fileName: string): File => new File(directory, fileName);
 
   return {
-    getUri: (fileName) => getFile(fileName).uri,
+    // Constructing a File parses a URL in JavaScript, which is too slow for each render or each listed file.
+    getUri: (fileName) => directoryUri + fileName,
+    listFileNames: async () => directory.info().files ?? [],
     copyFrom: async (sourceUri, fileName) => new File(sourceUri).copy(getFile(fileName)),
     writeBase64: async (fileName, base64) => getFile(fileName).write(base64, { encoding: 'base64' }),
     writeBytes: async (fileName, bytes) => getFile(fileName).write(bytes),
     readBytes: (fileName) => getFile(fileName).bytes(),
-    listFileNames: async () => directory.list().map((entry) => entry.name),
     async remove(fileName) {
       const file = getFile(fileName);
       if (file.exists) file.delete();
