@@ -1,6 +1,7 @@
 import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import * as z from 'zod/mini';
 
+import { hexColorSchema, levelSchema } from '../storage/schemas';
 import { CATEGORIES, SEASONS } from '../types/item';
 import { ServerUnreachableError } from './errors';
 import type { components } from './generated/schema';
@@ -33,16 +34,15 @@ export type CreateFilePart = (photo: PhotoFile) => Promise<Blob | PhotoFile>;
 const ATTEMPT_TIMEOUT_MS = 20_000;
 
 // Detected values are stored, so a response that the storage schema would refuse must be refused here.
-const levelSchema = z.nullable(z.int().check(z.gte(1), z.lte(5)));
 const analyzeResponseSchema: z.ZodMiniType<AnalyzeResponse> = z.object({
   cutoutPng: z.nullable(z.string()),
   category: z.nullable(z.enum(CATEGORIES)),
   type: z.nullable(z.string()),
   alternativeTypes: z.array(z.string()),
-  colors: z.array(z.string().check(z.regex(/^#[0-9A-Fa-f]{6}$/))),
+  colors: z.array(hexColorSchema),
   seasons: z.array(z.enum(SEASONS)),
-  warmth: levelSchema,
-  formality: levelSchema,
+  warmth: z.nullable(levelSchema),
+  formality: z.nullable(levelSchema),
 });
 
 const suggestResponseSchema: z.ZodMiniType<SuggestResponse> = z.object({

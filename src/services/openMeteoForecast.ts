@@ -6,31 +6,31 @@ import type { Forecast, HourlyForecast, WeatherIcon } from '../types/weather';
 const SECONDS_PER_HOUR = 3600;
 const PRECIPITATION_ICONS: WeatherIcon[] = ['drizzle', 'rain', 'snow', 'thunderstorm'];
 
-const reading = z.nullish(z.number());
-const series = z.array(z.nullable(z.number()));
+const readingSchema = z.nullish(z.number());
+const seriesSchema = z.array(z.nullable(z.number()));
 
 const responseSchema = z.object({
   current: z.object({
     time: z.number(),
-    temperature_2m: reading,
-    apparent_temperature: reading,
-    weather_code: reading,
-    wind_speed_10m: reading,
-    is_day: reading,
+    temperature_2m: readingSchema,
+    apparent_temperature: readingSchema,
+    weather_code: readingSchema,
+    wind_speed_10m: readingSchema,
+    is_day: readingSchema,
   }),
   hourly: z.object({
     time: z.array(z.number()),
-    temperature_2m: series,
-    apparent_temperature: series,
-    precipitation_probability: series,
-    weather_code: series,
-    wind_speed_10m: series,
-    is_day: series,
+    temperature_2m: seriesSchema,
+    apparent_temperature: seriesSchema,
+    precipitation_probability: seriesSchema,
+    weather_code: seriesSchema,
+    wind_speed_10m: seriesSchema,
+    is_day: seriesSchema,
   }),
 });
 
 type HourlySeries = z.infer<typeof responseSchema>['hourly'];
-type Reading = z.infer<typeof reading>;
+type Reading = z.infer<typeof readingSchema>;
 
 /** Maps a WMO weather code. An unknown or missing code maps to `cloudy`. */
 function toWeatherIcon(code: Reading, isDay: Reading): WeatherIcon {

@@ -69,7 +69,7 @@ function checkRowLengths(rows: readonly Row[]): void {
 }
 
 export function createRepository(storage: KeyValueStorage): Repository {
-  /** What the storage still lacks to match memory: quarantine moves, or the rollback of a failed save. */
+  /** Unwritten batches that make the storage match memory: quarantine moves, or the rollback of a failed save. */
   let pendingBatches: Row[][] = [];
 
   async function writeBatch(rows: readonly Row[]): Promise<void> {

@@ -8,37 +8,38 @@ import type { Settings } from '../types/settings';
 import type { Collections, Singletons } from '../types/storedData';
 import { WEATHER_ICONS, type WeatherSnapshot } from '../types/weather';
 
-export const timestamp = z.iso.datetime({ offset: true });
-const localDate = z.iso.date();
-const strings = z.array(z.string());
-const level = z.int().check(z.gte(1), z.lte(5));
+export const timestampSchema = z.iso.datetime({ offset: true });
+const localDateSchema = z.iso.date();
+const stringListSchema = z.array(z.string());
+export const levelSchema = z.int().check(z.gte(1), z.lte(5));
+export const hexColorSchema = z.string().check(z.regex(/^#[0-9A-Fa-f]{6}$/));
 /** No separator and no leading dot, so a path cannot leave the image directory. */
-const fileName = z.string().check(z.regex(/^[\w-][\w.-]*$/));
+const fileNameSchema = z.string().check(z.regex(/^[\w-][\w.-]*$/));
 
 const itemSchema: z.ZodMiniType<Item> = z.object({
   id: z.string(),
-  imageOriginalPath: fileName,
-  imageCutoutPath: z.nullable(fileName),
-  imageThumbnailPath: fileName,
+  imageOriginalPath: fileNameSchema,
+  imageCutoutPath: z.nullable(fileNameSchema),
+  imageThumbnailPath: fileNameSchema,
   imageAspectRatio: z.number().check(z.positive()),
   prefersOriginalImage: z.boolean(),
   category: z.nullable(z.enum(CATEGORIES)),
   type: z.string(),
-  alternativeTypes: strings,
-  colors: z.array(z.string().check(z.regex(/^#[0-9A-Fa-f]{6}$/))),
+  alternativeTypes: stringListSchema,
+  colors: z.array(hexColorSchema),
   seasons: z.array(z.enum(SEASONS)),
-  warmth: level,
-  formality: level,
+  warmth: levelSchema,
+  formality: levelSchema,
   sportsOverride: z.nullable(z.boolean()),
   price: z.nullable(z.number().check(z.nonnegative())),
   brand: z.string(),
   notes: z.string(),
-  tags: strings,
+  tags: stringListSchema,
   favorite: z.boolean(),
   isInLaundry: z.boolean(),
   isArchived: z.boolean(),
   isExcludedFromSuggestions: z.boolean(),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   aiStatus: z.enum(AI_STATUSES),
   editedFields: z.array(z.enum(DETECTED_FIELDS)),
 });
@@ -46,12 +47,12 @@ const itemSchema: z.ZodMiniType<Item> = z.object({
 const outfitSchema: z.ZodMiniType<Outfit> = z.object({
   id: z.string(),
   name: z.string(),
-  itemIds: strings,
+  itemIds: stringListSchema,
   occasion: z.enum(OCCASIONS),
   source: z.enum(['ai', 'manual']),
   reason: z.nullable(z.string()),
   saved: z.boolean(),
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   placements: z.nullable(
     z.array(
       z.object({
@@ -66,19 +67,22 @@ const outfitSchema: z.ZodMiniType<Outfit> = z.object({
 });
 
 const wearRecordSchema: z.ZodMiniType<WearRecord> = z.object({
-  date: localDate,
-  outfits: z.array(z.object({ outfitId: z.nullable(z.string()), itemIds: strings })),
+  date: localDateSchema,
+  outfits: z.array(z.object({ outfitId: z.nullable(z.string()), itemIds: stringListSchema })),
 });
 
-const plannedOutfitSchema: z.ZodMiniType<PlannedOutfit> = z.object({ date: localDate, outfitId: z.string() });
+const plannedOutfitSchema: z.ZodMiniType<PlannedOutfit> = z.object({
+  date: localDateSchema,
+  outfitId: z.string(),
+});
 
 const dailySuggestionSchema: z.ZodMiniType<DailySuggestion> = z.object({
-  date: localDate,
+  date: localDateSchema,
   outfitId: z.string(),
   weatherSnapshotId: z.nullable(z.string()),
   occasion: z.enum(OCCASIONS),
-  shownOutfitIds: strings,
-  chosenItemIds: z.optional(strings),
+  shownOutfitIds: stringListSchema,
+  chosenItemIds: z.optional(stringListSchema),
 });
 
 const settingsFields = {
@@ -108,11 +112,14 @@ const settingsSchema: z.ZodMiniType<Partial<Settings>> = z.pipe(
 
 const entitlementSchema: z.ZodMiniType<CachedEntitlement> = z.object({
   isPremium: z.boolean(),
-  expiresAt: z.nullable(timestamp),
-  lastCheckedAt: timestamp,
+  expiresAt: z.nullable(timestampSchema),
+  lastCheckedAt: timestampSchema,
 });
 
-const usageSchema: z.ZodMiniType<UsageCounter> = z.object({ date: localDate, suggestionsUsed: z.int() });
+const usageSchema: z.ZodMiniType<UsageCounter> = z.object({
+  date: localDateSchema,
+  suggestionsUsed: z.int(),
+});
 
 const weatherReadings = {
   tempC: z.number(),
@@ -126,11 +133,13 @@ const weatherSnapshotSchema: z.ZodMiniType<WeatherSnapshot> = z.object({
   id: z.string(),
   lat: z.number(),
   lon: z.number(),
-  fetchedAt: timestamp,
+  fetchedAt: timestampSchema,
   cityName: z.string(),
   feelsLikeC: z.number(),
   conditions: z.string(),
-  hourly: z.array(z.object({ ...weatherReadings, time: timestamp, feelsLikeC: z.nullable(z.number()) })),
+  hourly: z.array(
+    z.object({ ...weatherReadings, time: timestampSchema, feelsLikeC: z.nullable(z.number()) }),
+  ),
 });
 
 /** In write order: a collection refers only to the collections before it. */
@@ -148,7 +157,7 @@ export const SINGLETON_SCHEMAS = {
   entitlement: z.nullable(entitlementSchema),
   usage: z.nullable(usageSchema),
   weatherSnapshot: z.nullable(weatherSnapshotSchema),
-  notificationTimes: z.array(timestamp),
+  notificationTimes: z.array(timestampSchema),
 } satisfies Record<keyof Singletons, z.ZodMiniType>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as (keyof Collections)[];

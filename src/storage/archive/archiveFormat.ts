@@ -5,7 +5,7 @@ import type { Backup, BackupCollections } from '../../types/backup';
 import type { StoredData } from '../../types/storedData';
 import { FORMAT_VERSION, parseRecord } from '../migrations';
 import { MAX_ROW_LENGTH, serializeRecord } from '../rows';
-import { timestamp, type ParsedRecord } from '../schemas';
+import { timestampSchema, type ParsedRecord } from '../schemas';
 import { ArchiveError } from './archiveError';
 
 export const MANIFEST_FILE_NAME = 'togs.json';
@@ -19,15 +19,15 @@ const FORMAT_NAME = 'togs-backup';
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int() });
 
-const records = z.array(z.unknown());
+const recordListSchema = z.array(z.unknown());
 const contentSchema = z.object({
-  exportedAt: timestamp,
+  exportedAt: timestampSchema,
   settings: z.unknown(),
-  items: records,
-  outfits: records,
-  wearRecords: records,
-  plannedOutfits: records,
-  dailySuggestions: records,
+  items: recordListSchema,
+  outfits: recordListSchema,
+  wearRecords: recordListSchema,
+  plannedOutfits: recordListSchema,
+  dailySuggestions: recordListSchema,
 });
 
 export function serializeManifest(data: StoredData, exportedAt: Date): string {

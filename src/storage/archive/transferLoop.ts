@@ -1,4 +1,4 @@
-/** Work between two yields to the event loop, which let the screen redraw and take a tap on Cancel. */
+/** Bytes transferred between two yields to the event loop, which allow rendering and the Cancel handler to run. */
 const BYTES_PER_YIELD = 2 * 1024 ** 2;
 
 export interface TransferOptions {
@@ -8,9 +8,9 @@ export interface TransferOptions {
 }
 
 /** Transfers `files` one at a time, and rejects once `signal` aborts. `transferFile` resolves to a byte count. */
-export async function transferFiles<File>(
-  files: readonly File[],
-  transferFile: (file: File) => Promise<number>,
+export async function transferFiles<FileReference>(
+  files: readonly FileReference[],
+  transferFile: (file: FileReference) => Promise<number>,
   { signal, onProgress }: TransferOptions,
 ): Promise<void> {
   let bytesSinceYield = 0;

@@ -15,7 +15,7 @@ interface ArchiveContent {
 }
 
 /**
- * Streams a ZIP into `writer`, holding one image in memory at a time. An image that the phone has lost is skipped.
+ * Streams a ZIP into `writer`, holding one image in memory at a time. A missing image file is skipped.
  * Entries are stored without compression: JPEG and PNG do not shrink, and deflate is slow on Hermes.
  */
 export async function writeArchive(
