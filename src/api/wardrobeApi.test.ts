@@ -111,7 +111,9 @@ describe('analyzePhoto', () => {
   it('rejects a response that could not be stored', async () => {
     const { api } = await startServer(replyWith(200, { ...SHIRT_ANALYSIS, colors: ['navy'] }));
 
-    await expect(api.analyzePhoto(PHOTO)).rejects.toMatchObject({ issues: [{ path: ['colors', 0] }] });
+    await expect(api.analyzePhoto(PHOTO)).rejects.toMatchObject({
+      issues: [{ path: [{ key: 'colors' }, { key: 0 }] }],
+    });
   });
 
   it('does not report an abort as an unreachable server', async () => {

@@ -1,5 +1,5 @@
 import { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { hexColorSchema, levelSchema } from '../storage/schemas';
 import { CATEGORIES, SEASONS } from '../types/item';
@@ -34,20 +34,20 @@ export type CreateFilePart = (photo: PhotoFile) => Promise<Blob | PhotoFile>;
 const ATTEMPT_TIMEOUT_MS = 20_000;
 
 // Detected values are stored, so a response that the storage schema would refuse must be refused here.
-const analyzeResponseSchema: z.ZodMiniType<AnalyzeResponse> = z.object({
-  cutoutPng: z.nullable(z.string()),
-  category: z.nullable(z.enum(CATEGORIES)),
-  type: z.nullable(z.string()),
-  alternativeTypes: z.array(z.string()),
-  colors: z.array(hexColorSchema),
-  seasons: z.array(z.enum(SEASONS)),
-  warmth: z.nullable(levelSchema),
-  formality: z.nullable(levelSchema),
+const analyzeResponseSchema: v.GenericSchema<AnalyzeResponse> = v.object({
+  cutoutPng: v.nullable(v.string()),
+  category: v.nullable(v.picklist(CATEGORIES)),
+  type: v.nullable(v.string()),
+  alternativeTypes: v.array(v.string()),
+  colors: v.array(hexColorSchema),
+  seasons: v.array(v.picklist(SEASONS)),
+  warmth: v.nullable(levelSchema),
+  formality: v.nullable(levelSchema),
 });
 
-const suggestResponseSchema: z.ZodMiniType<SuggestResponse> = z.object({
-  itemIds: z.array(z.string()),
-  reason: z.string(),
+const suggestResponseSchema: v.GenericSchema<SuggestResponse> = v.object({
+  itemIds: v.array(v.string()),
+  reason: v.string(),
 });
 
 export function createHttpWardrobeApi(
@@ -74,10 +74,10 @@ export function createHttpWardrobeApi(
         signal,
         onUploadProgress: ({ progress }) => progress === 1 && onUploadComplete?.(),
       });
-      return analyzeResponseSchema.parse(body);
+      return v.parse(analyzeResponseSchema, body);
     },
     async suggestOutfit(request, signal) {
-      return suggestResponseSchema.parse(await postRequest('/v1/suggest', request, { signal }));
+      return v.parse(suggestResponseSchema, await postRequest('/v1/suggest', request, { signal }));
     },
   };
 }

@@ -1,25 +1,26 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { CONDITION_LABELS } from '../domain/weather';
+import { numberSchema } from '../storage/schemas';
 import type { Forecast, HourlyForecast, WeatherIcon } from '../types/weather';
 
 const SECONDS_PER_HOUR = 3600;
 const PRECIPITATION_ICONS: WeatherIcon[] = ['drizzle', 'rain', 'snow', 'thunderstorm'];
 
-const readingSchema = z.nullish(z.number());
-const seriesSchema = z.array(z.nullable(z.number()));
+const readingSchema = v.nullish(numberSchema);
+const seriesSchema = v.array(v.nullable(numberSchema));
 
-const responseSchema = z.object({
-  current: z.object({
-    time: z.number(),
+const responseSchema = v.object({
+  current: v.object({
+    time: numberSchema,
     temperature_2m: readingSchema,
     apparent_temperature: readingSchema,
     weather_code: readingSchema,
     wind_speed_10m: readingSchema,
     is_day: readingSchema,
   }),
-  hourly: z.object({
-    time: z.array(z.number()),
+  hourly: v.object({
+    time: v.array(numberSchema),
     temperature_2m: seriesSchema,
     apparent_temperature: seriesSchema,
     precipitation_probability: seriesSchema,
@@ -29,8 +30,8 @@ const responseSchema = z.object({
   }),
 });
 
-type HourlySeries = z.infer<typeof responseSchema>['hourly'];
-type Reading = z.infer<typeof readingSchema>;
+type HourlySeries = v.InferOutput<typeof responseSchema>['hourly'];
+type Reading = v.InferOutput<typeof readingSchema>;
 
 /** Maps a WMO weather code. An unknown or missing code maps to `cloudy`. */
 function toWeatherIcon(code: Reading, isDay: Reading): WeatherIcon {
@@ -68,7 +69,7 @@ function toHourlyForecasts(hourly: HourlySeries): HourlyForecast[] {
 
 /** Converts an Open-Meteo response. Throws when `body` has another format or no current temperature. */
 export function parseOpenMeteoForecast(body: unknown): Forecast {
-  const { current, hourly } = responseSchema.parse(body);
+  const { current, hourly } = v.parse(responseSchema, body);
   const hours = toHourlyForecasts(hourly);
   const currentHour = hours.find((hour) => Date.parse(hour.time) / 1000 + SECONDS_PER_HOUR > current.time);
   const tempC = current.temperature_2m ?? currentHour?.tempC;

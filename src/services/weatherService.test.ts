@@ -143,7 +143,7 @@ it('rejects a response without any temperature', async () => {
 });
 
 it('rejects a response in another format', async () => {
-  await expect(fetchForecast({ body: '<html>Sign in to Wi-Fi</html>' })).rejects.toThrow('expected');
+  await expect(fetchForecast({ body: '<html>Sign in to Wi-Fi</html>' })).rejects.toThrow('Invalid type');
 });
 
 it('rejects status 400 without a retry', async () => {

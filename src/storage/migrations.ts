@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { RECORD_SCHEMAS, type ParsedRecord, type RecordName } from './schemas';
 
 type Migration = (name: RecordName, record: unknown) => unknown;
@@ -21,5 +23,5 @@ export function parseRecord<Name extends RecordName>(
   }
   let migratedRecord = record;
   for (const migrate of MIGRATIONS.slice(version - 1)) migratedRecord = migrate(name, migratedRecord);
-  return RECORD_SCHEMAS[name].parse(migratedRecord) as ParsedRecord<Name>;
+  return v.parse(RECORD_SCHEMAS[name], migratedRecord) as ParsedRecord<Name>;
 }

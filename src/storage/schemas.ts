@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { PlannedOutfit, WearRecord } from '../types/calendar';
 import { AI_STATUSES, CATEGORIES, DETECTED_FIELDS, SEASONS, type Item } from '../types/item';
@@ -8,137 +8,152 @@ import type { Settings } from '../types/settings';
 import type { Collections, Singletons } from '../types/storedData';
 import { WEATHER_ICONS, type WeatherSnapshot } from '../types/weather';
 
-export const timestampSchema = z.iso.datetime({ offset: true });
-const localDateSchema = z.iso.date();
-const stringListSchema = z.array(z.string());
-export const levelSchema = z.int().check(z.gte(1), z.lte(5));
-export const hexColorSchema = z.string().check(z.regex(/^#[0-9A-Fa-f]{6}$/));
-/** No separator and no leading dot, so a path cannot leave the image directory. */
-const fileNameSchema = z.string().check(z.regex(/^[\w-][\w.-]*$/));
+/** valibot's isoTimestamp also accepts separators and offsets outside the format that ECMAScript defines. */
+const TIMESTAMP_PATTERN =
+  /^\d{4}-(0[1-9]|1[0-2])-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}(\.\d+)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 
-const itemSchema: z.ZodMiniType<Item> = z.object({
-  id: z.string(),
+/** False when the `YYYY-MM-DD` prefix of `text` is a date that does not exist, such as 30 February. */
+function hasCalendarDate(text: string): boolean {
+  return new Date(text.slice(0, 10)).getUTCDate() === Number(text.slice(8, 10));
+}
+
+export const timestampSchema = v.pipe(v.string(), v.regex(TIMESTAMP_PATTERN), v.check(hasCalendarDate));
+const localDateSchema = v.pipe(v.string(), v.isoDate(), v.check(hasCalendarDate));
+/** JSON.parse reads 1e999 as Infinity, which JSON.stringify would write as null. */
+export const numberSchema = v.pipe(v.number(), v.finite());
+export const integerSchema = v.pipe(v.number(), v.safeInteger());
+const stringListSchema = v.array(v.string());
+export const levelSchema = v.pipe(integerSchema, v.minValue(1), v.maxValue(5));
+export const hexColorSchema = v.pipe(v.string(), v.regex(/^#[0-9A-Fa-f]{6}$/));
+/** No separator and no leading dot, so a path cannot leave the image directory. */
+const fileNameSchema = v.pipe(v.string(), v.regex(/^[\w-][\w.-]*$/));
+
+const itemSchema: v.GenericSchema<Item> = v.object({
+  id: v.string(),
   imageOriginalPath: fileNameSchema,
-  imageCutoutPath: z.nullable(fileNameSchema),
+  imageCutoutPath: v.nullable(fileNameSchema),
   imageThumbnailPath: fileNameSchema,
-  imageAspectRatio: z.number().check(z.positive()),
-  prefersOriginalImage: z.boolean(),
-  category: z.nullable(z.enum(CATEGORIES)),
-  type: z.string(),
+  imageAspectRatio: v.pipe(numberSchema, v.gtValue(0)),
+  prefersOriginalImage: v.boolean(),
+  category: v.nullable(v.picklist(CATEGORIES)),
+  type: v.string(),
   alternativeTypes: stringListSchema,
-  colors: z.array(hexColorSchema),
-  seasons: z.array(z.enum(SEASONS)),
+  colors: v.array(hexColorSchema),
+  seasons: v.array(v.picklist(SEASONS)),
   warmth: levelSchema,
   formality: levelSchema,
-  sportsOverride: z.nullable(z.boolean()),
-  price: z.nullable(z.number().check(z.nonnegative())),
-  brand: z.string(),
-  notes: z.string(),
+  sportsOverride: v.nullable(v.boolean()),
+  price: v.nullable(v.pipe(numberSchema, v.minValue(0))),
+  brand: v.string(),
+  notes: v.string(),
   tags: stringListSchema,
-  favorite: z.boolean(),
-  isInLaundry: z.boolean(),
-  isArchived: z.boolean(),
-  isExcludedFromSuggestions: z.boolean(),
+  favorite: v.boolean(),
+  isInLaundry: v.boolean(),
+  isArchived: v.boolean(),
+  isExcludedFromSuggestions: v.boolean(),
   createdAt: timestampSchema,
-  aiStatus: z.enum(AI_STATUSES),
-  editedFields: z.array(z.enum(DETECTED_FIELDS)),
+  aiStatus: v.picklist(AI_STATUSES),
+  editedFields: v.array(v.picklist(DETECTED_FIELDS)),
 });
 
-const outfitSchema: z.ZodMiniType<Outfit> = z.object({
-  id: z.string(),
-  name: z.string(),
+const outfitSchema: v.GenericSchema<Outfit> = v.object({
+  id: v.string(),
+  name: v.string(),
   itemIds: stringListSchema,
-  occasion: z.enum(OCCASIONS),
-  source: z.enum(['ai', 'manual']),
-  reason: z.nullable(z.string()),
-  saved: z.boolean(),
+  occasion: v.picklist(OCCASIONS),
+  source: v.picklist(['ai', 'manual']),
+  reason: v.nullable(v.string()),
+  saved: v.boolean(),
   createdAt: timestampSchema,
-  placements: z.nullable(
-    z.array(
-      z.object({
-        itemId: z.string(),
-        centerX: z.number(),
-        centerY: z.number(),
-        size: z.number(),
-        rotation: z.number(),
+  placements: v.nullable(
+    v.array(
+      v.object({
+        itemId: v.string(),
+        centerX: numberSchema,
+        centerY: numberSchema,
+        size: numberSchema,
+        rotation: numberSchema,
       }),
     ),
   ),
 });
 
-const wearRecordSchema: z.ZodMiniType<WearRecord> = z.object({
+const wearRecordSchema: v.GenericSchema<WearRecord> = v.object({
   date: localDateSchema,
-  outfits: z.array(z.object({ outfitId: z.nullable(z.string()), itemIds: stringListSchema })),
+  outfits: v.array(v.object({ outfitId: v.nullable(v.string()), itemIds: stringListSchema })),
 });
 
-const plannedOutfitSchema: z.ZodMiniType<PlannedOutfit> = z.object({
+const plannedOutfitSchema: v.GenericSchema<PlannedOutfit> = v.object({
   date: localDateSchema,
-  outfitId: z.string(),
+  outfitId: v.string(),
 });
 
-const dailySuggestionSchema: z.ZodMiniType<DailySuggestion> = z.object({
+const dailySuggestionSchema: v.GenericSchema<DailySuggestion> = v.object({
   date: localDateSchema,
-  outfitId: z.string(),
-  weatherSnapshotId: z.nullable(z.string()),
-  occasion: z.enum(OCCASIONS),
+  outfitId: v.string(),
+  weatherSnapshotId: v.nullable(v.string()),
+  occasion: v.picklist(OCCASIONS),
   shownOutfitIds: stringListSchema,
-  chosenItemIds: z.optional(stringListSchema),
+  chosenItemIds: v.optional(stringListSchema),
 });
 
 const settingsFields = {
-  unit: z.enum(['C', 'F']),
-  manualCity: z.nullable(z.object({ name: z.string(), lat: z.number(), lon: z.number() })),
-  notifyTime: z.iso.time({ precision: -1 }),
-  dailyOutfitAlerts: z.boolean(),
-  outerwearAlerts: z.boolean(),
-  darkMode: z.boolean(),
-  defaultOccasion: z.enum(OCCASIONS),
-  warmthOffset: z.literal([-1, 0, 1]),
-  hasCompletedOnboarding: z.boolean(),
-} satisfies { [Name in keyof Settings]: z.ZodMiniType<Settings[Name]> };
+  unit: v.picklist(['C', 'F']),
+  manualCity: v.nullable(v.object({ name: v.string(), lat: numberSchema, lon: numberSchema })),
+  notifyTime: v.pipe(v.string(), v.isoTime()),
+  dailyOutfitAlerts: v.boolean(),
+  outerwearAlerts: v.boolean(),
+  darkMode: v.boolean(),
+  defaultOccasion: v.picklist(OCCASIONS),
+  warmthOffset: v.picklist([-1, 0, 1]),
+  hasCompletedOnboarding: v.boolean(),
+} satisfies { [Name in keyof Settings]: v.GenericSchema<Settings[Name]> };
 
 /** Keeps the valid fields only, so one invalid field falls back to its default without resetting the others. */
-const settingsSchema: z.ZodMiniType<Partial<Settings>> = z.pipe(
-  z.record(z.string(), z.unknown()),
-  z.transform((record) =>
+const settingsSchema: v.GenericSchema<unknown, Partial<Settings>> = v.pipe(
+  v.unknown(),
+  // valibot's record accepts an array.
+  v.check((value) => !Array.isArray(value)),
+  v.record(v.string(), v.unknown()),
+  v.transform((record) =>
     Object.fromEntries(
       Object.entries(settingsFields).flatMap(([name, schema]) => {
-        const result = schema.safeParse(record[name]);
-        return result.success ? [[name, result.data]] : [];
+        const result = v.safeParse(schema, record[name]);
+        return result.success ? [[name, result.output]] : [];
       }),
     ),
   ),
 );
 
-const entitlementSchema: z.ZodMiniType<CachedEntitlement> = z.object({
-  isPremium: z.boolean(),
-  expiresAt: z.nullable(timestampSchema),
+const entitlementSchema: v.GenericSchema<CachedEntitlement> = v.object({
+  isPremium: v.boolean(),
+  expiresAt: v.nullable(timestampSchema),
   lastCheckedAt: timestampSchema,
 });
 
-const usageSchema: z.ZodMiniType<UsageCounter> = z.object({
+const usageSchema: v.GenericSchema<UsageCounter> = v.object({
   date: localDateSchema,
-  suggestionsUsed: z.int(),
+  suggestionsUsed: integerSchema,
 });
 
 const weatherReadings = {
-  tempC: z.number(),
-  precipProb: z.number(),
-  windKph: z.number(),
-  icon: z.enum(WEATHER_ICONS),
+  tempC: numberSchema,
+  precipProb: numberSchema,
+  windKph: numberSchema,
+  icon: v.picklist(WEATHER_ICONS),
 };
 
-const weatherSnapshotSchema: z.ZodMiniType<WeatherSnapshot> = z.object({
+const weatherSnapshotSchema: v.GenericSchema<WeatherSnapshot> = v.object({
   ...weatherReadings,
-  id: z.string(),
-  lat: z.number(),
-  lon: z.number(),
+  id: v.string(),
+  lat: numberSchema,
+  lon: numberSchema,
   fetchedAt: timestampSchema,
-  cityName: z.string(),
-  feelsLikeC: z.number(),
-  conditions: z.string(),
-  hourly: z.array(
-    z.object({ ...weatherReadings, time: timestampSchema, feelsLikeC: z.nullable(z.number()) }),
+  cityName: v.string(),
+  feelsLikeC: numberSchema,
+  conditions: v.string(),
+  hourly: v.array(
+    v.object({ ...weatherReadings, time: timestampSchema, feelsLikeC: v.nullable(numberSchema) }),
   ),
 });
 
@@ -150,19 +165,19 @@ export const COLLECTION_SCHEMAS = {
   wearRecords: wearRecordSchema,
   plannedOutfits: plannedOutfitSchema,
   dailySuggestions: dailySuggestionSchema,
-} satisfies Record<keyof Collections, z.ZodMiniType>;
+} satisfies Record<keyof Collections, v.GenericSchema>;
 
 export const SINGLETON_SCHEMAS = {
   settings: settingsSchema,
-  entitlement: z.nullable(entitlementSchema),
-  usage: z.nullable(usageSchema),
-  weatherSnapshot: z.nullable(weatherSnapshotSchema),
-  notificationTimes: z.array(timestampSchema),
-} satisfies Record<keyof Singletons, z.ZodMiniType>;
+  entitlement: v.nullable(entitlementSchema),
+  usage: v.nullable(usageSchema),
+  weatherSnapshot: v.nullable(weatherSnapshotSchema),
+  notificationTimes: v.array(timestampSchema),
+} satisfies Record<keyof Singletons, v.GenericSchema>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTION_SCHEMAS) as (keyof Collections)[];
 export const SINGLETON_NAMES = Object.keys(SINGLETON_SCHEMAS) as (keyof Singletons)[];
 
 export const RECORD_SCHEMAS = { ...COLLECTION_SCHEMAS, ...SINGLETON_SCHEMAS };
 export type RecordName = keyof typeof RECORD_SCHEMAS;
-export type ParsedRecord<Name extends RecordName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;
+export type ParsedRecord<Name extends RecordName> = v.InferOutput<(typeof RECORD_SCHEMAS)[Name]>;

@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { getRecordKey } from '../../domain/records';
 import type { Backup, BackupCollections } from '../../types/backup';
 import type { StoredData } from '../../types/storedData';
 import { FORMAT_VERSION, parseRecord } from '../migrations';
 import { MAX_ROW_LENGTH, serializeRecord } from '../rows';
-import { timestampSchema, type ParsedRecord } from '../schemas';
+import { integerSchema, timestampSchema, type ParsedRecord } from '../schemas';
 import { ArchiveError } from './archiveError';
 
 export const MANIFEST_FILE_NAME = 'togs.json';
@@ -17,12 +17,12 @@ export const MAX_ENTRY_MEGABYTES = 32;
 
 const FORMAT_NAME = 'togs-backup';
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int() });
+const headerSchema = v.object({ format: v.literal(FORMAT_NAME), version: integerSchema });
 
-const recordListSchema = z.array(z.unknown());
-const contentSchema = z.object({
+const recordListSchema = v.array(v.unknown());
+const contentSchema = v.object({
   exportedAt: timestampSchema,
-  settings: z.unknown(),
+  settings: v.unknown(),
   items: recordListSchema,
   outfits: recordListSchema,
   wearRecords: recordListSchema,
@@ -31,7 +31,7 @@ const contentSchema = z.object({
 });
 
 export function serializeManifest(data: StoredData, exportedAt: Date): string {
-  const manifest: z.infer<typeof headerSchema> & z.infer<typeof contentSchema> = {
+  const manifest: v.InferOutput<typeof headerSchema> & v.InferOutput<typeof contentSchema> = {
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
     exportedAt: exportedAt.toISOString(),
@@ -46,7 +46,7 @@ export function serializeManifest(data: StoredData, exportedAt: Date): string {
 }
 
 function parseContent(manifest: unknown, version: number): Backup {
-  const content = contentSchema.parse(manifest);
+  const content = v.parse(contentSchema, manifest);
 
   function parseCollection<Name extends keyof BackupCollections>(
     name: Name,
@@ -77,8 +77,8 @@ function parseContent(manifest: unknown, version: number): Backup {
 export function parseManifest(text: string): Backup {
   try {
     const manifest: unknown = JSON.parse(text);
-    const { data: header } = headerSchema.safeParse(manifest);
-    if (!header) throw new ArchiveError('foreign', `format is not "${FORMAT_NAME}"`);
+    const { success: hasHeader, output: header } = v.safeParse(headerSchema, manifest);
+    if (!hasHeader) throw new ArchiveError('foreign', `format is not "${FORMAT_NAME}"`);
     if (header.version > FORMAT_VERSION) {
       throw new ArchiveError(
         'newerVersion',
