@@ -27,6 +27,7 @@ export default defineConfig({
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots-light', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     { name: 'screenshots-dark', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots-large-text', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'screenshots-narrow',
       testDir: 'e2e/screenshots',

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import { refreshClock } from '../../src/stores/clockActions';
 import { purchasePlan } from '../../src/stores/entitlementActions';
 import { loadData } from '../../src/stores/loadActions';
@@ -12,6 +14,10 @@ import type { WeatherScenarioName } from '../fakes/fakeWeatherService';
 export interface PreviewOptions {
   /** Local time, such as `2027-01-12T08:00`. The clock runs on from there. */
   now: string;
+  /** The value that `useWindowDimensions` reports. It does not scale the text. */
+  fontScale?: number;
+  showsDeveloperMenu?: boolean;
+  isStorageUnreadable?: boolean;
   hasDemoCloset?: boolean;
   showsOnboarding?: boolean;
   isPremium?: boolean;
@@ -41,12 +47,18 @@ export async function applyPreviewOptions(
   { app, controls, weather, fakes }: PreviewHandle,
   options: PreviewOptions,
 ): Promise<void> {
+  // A browser has no text size setting, and react-native-web has no setter for it.
+  Dimensions.get('window').fontScale = options.fontScale ?? 1;
   controls.setState({ clockOffsetMs: Date.parse(options.now) - Date.now() });
   refreshClock(app);
   weather.scenario = options.weatherScenario ?? weather.scenario;
   weather.isUnreachable = options.isWeatherUnreachable ?? false;
   fakes.location.permission = options.locationPermission ?? 'granted';
 
+  if (options.isStorageUnreadable) {
+    app.services.storage.getAllKeys = () => Promise.reject(new Error('isStorageUnreadable is set'));
+    return;
+  }
   if (sessionStorage.getItem(SET_UP_KEY)) return;
   sessionStorage.setItem(SET_UP_KEY, 'true');
   await loadData(app);

@@ -39,7 +39,8 @@ export async function startPreview(): Promise<void> {
   window.togs = { ...environment, fakes };
   if (previewOptions) await applyPreviewOptions(window.togs, previewOptions);
 
+  const showsDeveloperMenu = !previewOptions || previewOptions.showsDeveloperMenu;
   registerRootComponent(() => (
-    <App app={environment.app}>{!previewOptions && <DeveloperMenu environment={environment} />}</App>
+    <App app={environment.app}>{showsDeveloperMenu && <DeveloperMenu environment={environment} />}</App>
   ));
 }

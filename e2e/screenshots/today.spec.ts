@@ -37,6 +37,9 @@ test('outfit and its actions', async ({ page }) => {
   await openApp(page, { hasDemoCloset: true });
   await waitForOutfit(page);
   await captureScreen(page, 'today');
+  await pressButton(page, 'Share outfit');
+  await captureScreen(page, 'today-share');
+  await pressButton(page, 'Close');
 
   await pressButton(page, /(jeans|trousers|skirt)$/);
   await captureScreen(page, 'today-item-menu');

@@ -1,9 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import type { PreviewOptions } from '../../dev/browser/previewOptions';
+import { scaleText } from './largeText';
 
 const NOTCHED_PHONE_INSETS = { top: 54, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
+const LARGE_FONT_SCALE = 2;
 
 function getVariant(): string {
   return test.info().project.name.replace('screenshots-', '');
@@ -17,11 +19,13 @@ export async function openApp(page: Page, options: Partial<PreviewOptions> = {})
   });
   // Metro's live updates would reload the page in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  const fontScale = getVariant() === 'large-text' ? LARGE_FONT_SCALE : 1;
+  if (fontScale > 1) await page.addInitScript(scaleText, fontScale);
   await page.addInitScript(
     (previewOptions) => {
       window.previewOptions = previewOptions;
     },
-    { now: '2027-01-12T08:00', isDark: getVariant() === 'dark', ...options },
+    { now: '2027-01-12T08:00', isDark: getVariant() === 'dark', fontScale, ...options },
   );
   await page.goto('/');
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });

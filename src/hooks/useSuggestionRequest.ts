@@ -20,7 +20,7 @@ export function useSuggestionRequest(): (request: SuggestionRequest) => void {
   const app = useApp();
   const openPaywall = usePaywall();
   const showToast = useToast();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
 
   return useCallback(
     (request) => {
@@ -32,10 +32,10 @@ export function useSuggestionRequest(): (request: SuggestionRequest) => void {
         if (message) showToast(message);
       }
       function runRequest(): void {
-        void runSaveAction(request(app).then(reportResult));
+        void runSave(request(app).then(reportResult));
       }
       runRequest();
     },
-    [app, openPaywall, runSaveAction, showToast],
+    [app, openPaywall, runSave, showToast],
   );
 }

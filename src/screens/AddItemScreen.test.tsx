@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { buildPhoto, CORRUPT_PHOTO } from '../../dev/fakes/fakePhotoService';
 import { flushPromises, openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
@@ -46,16 +46,18 @@ it('shows the progress steps and can save as pending meanwhile', async () => {
   expect(getItems(app)).toMatchObject([{ aiStatus: 'pending' }]);
 });
 
-it('opens blank after a failed detection and needs a category', async () => {
+it('refuses to save without a category after a failed detection', async () => {
   const app = await takePhoto(({ api }) => (api.behavior = 'unavailable'));
-  expect(screen.getByText("Couldn't detect; fill in manually")).toBeOnTheScreen();
   await pressControl('Save to closet');
+  expect(screen.getByText("Couldn't detect; fill in manually")).toBeOnTheScreen();
   expect(getItems(app)).toEqual([]);
+});
 
+it('saves a manual category after a failed detection', async () => {
+  const app = await takePhoto(({ api }) => (api.behavior = 'unavailable'));
   await pressControl('Category, Choose');
   await pressControl('Shoes', 'radio');
   await pressControl('Save to closet');
-
   expect(getItems(app)).toMatchObject([{ category: 'shoes', aiStatus: 'failed' }]);
 });
 
@@ -66,6 +68,15 @@ it('refuses a price that is not a number', async () => {
 
   expect(screen.getByText('Enter the price as a number, such as 12.50.')).toBeOnTheScreen();
   expect(getItems(app)).toEqual([]);
+});
+
+it('announces a price error to the screen reader', async () => {
+  await takePhoto();
+  fireEvent.changeText(screen.getByLabelText('Price (GBP)'), 'cheap');
+  fireEvent(screen.getByLabelText('Price (GBP)'), 'blur');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Enter the price as a number, such as 12.50.',
+  );
 });
 
 it('keeps the form when the disk is full', async () => {
@@ -104,13 +115,13 @@ it('removes the draft and its files after a confirmed discard', async () => {
   expect(app.services.images.files.size).toBe(0);
 });
 
-it('keeps shooting until the camera is cancelled', async () => {
+it('reopens the camera until it is cancelled', async () => {
   await takePhoto(({ photos }) => (photos.cameraPhotos = ['a.jpg', 'b.jpg', 'c.jpg'].map(buildPhoto)));
   await pressControl('Keep shooting');
   expect(screen.getByText('3 of 3 ready')).toBeOnTheScreen();
 });
 
-it('says so when the photo cannot be decoded', async () => {
+it('shows a message when the photo cannot be decoded', async () => {
   await takePhoto(({ photos }) => (photos.cameraPhotos = [CORRUPT_PHOTO]));
   expect(screen.getByText(/Couldn't add that photo/)).toBeOnTheScreen();
 });
@@ -118,6 +129,6 @@ it('says so when the photo cannot be decoded', async () => {
 it('links to the system settings when the camera is blocked', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await takePhoto(({ photos }) => (photos.cameraPermission = 'blocked'));
-  await pressControl('Open Settings');
+  await pressControl('Open settings');
   expect(openSettings).toHaveBeenCalled();
 });

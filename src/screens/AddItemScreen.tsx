@@ -14,7 +14,7 @@ import { useWaitReason } from '../hooks/useAnalysisStatus';
 import { useApp, useData } from '../hooks/useApp';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useItemForm } from '../hooks/useItemForm';
-import { useKeepShooting } from '../hooks/useKeepShooting';
+import { useContinuousCapture } from '../hooks/useContinuousCapture';
 import { PHOTO_FAILED_MESSAGE } from '../hooks/usePhotoPicker';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { useSaveDrafts } from '../hooks/useSaveDrafts';
@@ -31,7 +31,7 @@ function DraftReview({ draft }: { draft: Item }): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const runSave = useSaveAction();
-  const keepShooting = useKeepShooting();
+  const capturePhotos = useContinuousCapture();
   const waitReason = useWaitReason();
   const form = useItemForm(draft);
   const allowLeaving = useDiscardWarning({
@@ -61,7 +61,7 @@ function DraftReview({ draft }: { draft: Item }): ReactElement {
     if (form.hasChanges && !(await form.saveChanges())) return;
     allowLeaving();
     navigation.dispatch(StackActions.replace('BulkAdd'));
-    await keepShooting();
+    await capturePhotos();
   }
 
   return (

@@ -52,3 +52,13 @@ it('resumes after a restart', async () => {
 
   expect(screen.getByText('3 of 3 ready')).toBeOnTheScreen();
 });
+
+it('opens one picker on a double tap', async () => {
+  const app = await choosePhotos(PHOTOS);
+  const openLibrary = jest.spyOn(app.services.photos, 'choosePhotos');
+  const button = screen.getByRole('button', { name: 'Choose more photos' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushPromises();
+  expect(openLibrary).toHaveBeenCalledTimes(1);
+});

@@ -18,7 +18,7 @@ import { compareNewestFirst } from '../domain/records';
 import { formatCount } from '../domain/text';
 import { useAnalysis } from '../hooks/useAnalysisStatus';
 import { useApp, useData, useIsPremium } from '../hooks/useApp';
-import { useKeepShooting } from '../hooks/useKeepShooting';
+import { useContinuousCapture } from '../hooks/useContinuousCapture';
 import { PHOTO_FAILED_MESSAGE, usePhotoPicker } from '../hooks/usePhotoPicker';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { useSaveDrafts } from '../hooks/useSaveDrafts';
@@ -42,7 +42,7 @@ export function BulkAddScreen({ navigation }: StackScreenProps<'BulkAdd'>): Reac
   const runSave = useSaveAction();
   const saveDrafts = useSaveDrafts();
   const picker = usePhotoPicker();
-  const keepShooting = useKeepShooting();
+  const capturePhotos = useContinuousCapture();
   const drafts = [...useData((data) => data.drafts).values()].sort((first, second) =>
     compareNewestFirst(second, first),
   );
@@ -99,7 +99,7 @@ export function BulkAddScreen({ navigation }: StackScreenProps<'BulkAdd'>): Reac
           }
         >
           <Button label="Choose photos" icon={Images} onPress={choosePhotos} />
-          <Button label="Take photos" icon={Camera} variant="secondary" onPress={keepShooting} />
+          <Button label="Take photos" icon={Camera} variant="secondary" onPress={capturePhotos} />
         </EmptyState>
       </Screen>
     );
@@ -114,7 +114,7 @@ export function BulkAddScreen({ navigation }: StackScreenProps<'BulkAdd'>): Reac
       }
       footer={
         <View style={styles.footer}>
-          <IconButton icon={Camera} label="Keep shooting" onPress={keepShooting} />
+          <IconButton icon={Camera} label="Keep shooting" onPress={capturePhotos} />
           <IconButton icon={Images} label="Choose more photos" onPress={choosePhotos} />
           <Button
             label={importingCount > 0 ? 'Adding photos…' : getSaveLabel(photoCount, remainingItemCount)}

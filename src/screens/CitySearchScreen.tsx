@@ -17,17 +17,17 @@ import { useToast } from '../components/common/ToastProvider';
 import { loadCityTable } from '../data/cityTable';
 import { searchCities, type City } from '../domain/cities';
 import { useApp, useData } from '../hooks/useApp';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useSaveAction } from '../hooks/useSaveAction';
+import { useSaveSettings } from '../hooks/useSaveSettings';
 import { useWeatherState } from '../hooks/useWeather';
-import { updateSettings } from '../stores/settingsActions';
 import { switchToDeviceLocation } from '../stores/weatherActions';
 import { SPACING } from '../styles/metrics';
-import type { StackScreenProps } from '../types/navigation';
 
 function DeviceLocationOption({ onSelected }: { onSelected: () => void }): ReactElement {
   const app = useApp();
   const showToast = useToast();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const manualCity = useData((data) => data.settings.manualCity);
   const permission = useWeatherState((state) => state.locationPermission);
 
@@ -51,24 +51,20 @@ function DeviceLocationOption({ onSelected }: { onSelected: () => void }): React
       icon={LocateFixed}
       label="Use my location"
       description={manualCity ? `Instead of ${manualCity.name}` : 'The forecast follows you'}
-      onPress={() => void runSaveAction(selectDeviceLocation())}
+      onPress={() => void runSave(selectDeviceLocation())}
     />
   );
 }
 
-export function CitySearchScreen({ navigation }: StackScreenProps<'CitySearch'>): ReactElement {
-  const app = useApp();
-  const runSaveAction = useSaveAction();
+export function CitySearchScreen(): ReactElement {
+  const saveSettings = useSaveSettings();
+  const closeScreen = useCloseScreen();
   const [query, setQuery] = useState('');
   const cities = useMemo(() => searchCities(loadCityTable(), query), [query]);
   const hasQuery = query.trim() !== '';
 
-  // A double tap would otherwise also close the screen underneath.
-  const closeScreen = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
   const selectCity = async ({ name, lat, lon }: City): Promise<void> => {
-    if (await runSaveAction(updateSettings(app, { manualCity: { name, lat, lon } }))) closeScreen();
+    if (await saveSettings({ manualCity: { name, lat, lon } })) closeScreen();
   };
 
   return (

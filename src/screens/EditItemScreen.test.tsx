@@ -14,23 +14,23 @@ async function openEditor() {
   return app;
 }
 
-it('saves a free-text type and a second colour', async () => {
+it('saves a free-text type and keeps the other fields', async () => {
   const app = await openEditor();
   await pressControl('More types');
   fireEvent.changeText(screen.getByLabelText('Search, or type your own'), 'poncho');
   await pressControl('Use “poncho”');
+  await pressControl('Save changes');
+  expect(getItem(app)).toMatchObject({ type: 'poncho', category: 'outerwear', price: 120.5 });
+  expect(screen.queryByText('Edit item')).toBeNull();
+});
+
+it('saves a second color', async () => {
+  const app = await openEditor();
   await pressControl('Colours, Black');
   await pressControl('Cream', 'checkbox');
   await pressControl('Done');
   await pressControl('Save changes');
-
-  expect(getItem(app)).toMatchObject({
-    type: 'poncho',
-    category: 'outerwear',
-    colors: ['#141414', '#EFE4C8'],
-    price: 120.5,
-  });
-  expect(screen.queryByText('Edit item')).toBeNull();
+  expect(getItem(app).colors).toEqual(['#141414', '#EFE4C8']);
 });
 
 it('closes without a warning when a change was undone', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
@@ -9,6 +8,7 @@ import { Screen } from '../components/common/Screen';
 import { ItemForm } from '../components/itemForm/ItemForm';
 import { findItemOrDraft } from '../domain/drafts';
 import { useApp, useData } from '../hooks/useApp';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useItemForm } from '../hooks/useItemForm';
 import { playSuccessHaptic } from '../services/haptics';
@@ -20,7 +20,7 @@ const header = <StackHeader title="Edit item" isModal />;
 
 function ItemEditor({ item }: { item: Item }): ReactElement {
   const app = useApp();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const form = useItemForm(item);
   const { replacement } = form.photoEdits;
   const allowLeaving = useDiscardWarning({
@@ -32,7 +32,7 @@ function ItemEditor({ item }: { item: Item }): ReactElement {
     if (!(await form.saveChanges())) return;
     playSuccessHaptic();
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

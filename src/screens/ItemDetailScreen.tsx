@@ -16,7 +16,7 @@ import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { SwitchRow } from '../components/common/SwitchRow';
-import { AnalysisBanner } from '../components/itemDetail/AnalysisBanner';
+import { ItemStatusBanner } from '../components/itemDetail/ItemStatusBanner';
 import { ItemFields } from '../components/itemDetail/ItemFields';
 import { ItemOutfits } from '../components/itemDetail/ItemOutfits';
 import { WearFigures } from '../components/itemDetail/WearFigures';
@@ -90,7 +90,7 @@ export function ItemDetailScreen({ navigation, route }: StackScreenProps<'ItemDe
         <View accessible role="img" aria-label={describeItem(item)} style={styles.imageTile}>
           <GarmentImage images={item} isFullSize />
         </View>
-        <AnalysisBanner item={item} />
+        <ItemStatusBanner item={item} />
         <View>
           <AppText role="heading" variant="title">
             {capitalizeFirst(describeItem(item))}

@@ -19,14 +19,12 @@ import { combineDateAndTime, formatClockTime } from '../domain/dates';
 import { formatTemperature, OUTERWEAR_FEELS_LIKE_C } from '../domain/weather';
 import { useApp, useData, useSession } from '../hooks/useApp';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
-import { useSaveAction } from '../hooks/useSaveAction';
-import { updateSettings } from '../stores/settingsActions';
+import { useSaveSettings } from '../hooks/useSaveSettings';
 import { SPACING } from '../styles/metrics';
-import type { Settings } from '../types/settings';
 
 export function NotificationSettingsScreen(): ReactElement {
   const app = useApp();
-  const runSaveAction = useSaveAction();
+  const saveSettings = useSaveSettings();
   const settings = useData((data) => data.settings);
   const today = useSession((session) => session.today);
   const { permission, requestPermission } = useNotificationPermission();
@@ -36,10 +34,9 @@ export function NotificationSettingsScreen(): ReactElement {
   const needsPermission = permission !== null && permission !== 'granted';
   const notifyTime = combineDateAndTime(today, settings.notifyTime);
   const coldTemperature = formatTemperature(OUTERWEAR_FEELS_LIKE_C, settings.unit);
-  const saveSettings = (changes: Partial<Settings>): void => void runSaveAction(updateSettings(app, changes));
 
   const permissionButton = isBlocked ? (
-    <Button label="Open phone settings" onPress={() => void Linking.openSettings()} />
+    <Button label="Open settings" onPress={() => void Linking.openSettings()} />
   ) : (
     <Button label="Allow notifications" onPress={requestPermission} />
   );
@@ -56,7 +53,7 @@ export function NotificationSettingsScreen(): ReactElement {
           title="Notifications are off."
           message={
             isBlocked
-              ? 'Turn them on for Togs in your phone’s settings.'
+              ? "Turn them on for Togs in your phone's settings."
               : 'Allow them to get your outfit each morning.'
           }
         />
@@ -64,7 +61,7 @@ export function NotificationSettingsScreen(): ReactElement {
       <SwitchRow
         icon={Shirt}
         label="Daily outfit"
-        description="What to wear, with the day’s weather"
+        description="What to wear, with the day's weather"
         isOn={settings.dailyOutfitAlerts}
         onChange={(dailyOutfitAlerts) => saveSettings({ dailyOutfitAlerts })}
       />

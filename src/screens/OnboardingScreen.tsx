@@ -1,33 +1,23 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 
+import { useBackButton } from '../components/common/OverlayHost';
 import { LocationSlide, NotificationSlide, WelcomeSlide } from '../components/onboarding/OnboardingSlides';
-import { useApp } from '../hooks/useApp';
-import { useSaveAction } from '../hooks/useSaveAction';
-import { updateSettings } from '../stores/settingsActions';
+import { useSaveSettings } from '../hooks/useSaveSettings';
 
 export function OnboardingScreen(): ReactElement {
-  const app = useApp();
-  const runSaveAction = useSaveAction();
+  const saveSettings = useSaveSettings();
+  const isFocused = useIsFocused();
   const [slideIndex, setSlideIndex] = useState(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (slideIndex === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSlideIndex(slideIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [slideIndex]),
-  );
-
-  const completeOnboarding = (): void =>
-    void runSaveAction(updateSettings(app, { hasCompletedOnboarding: true }));
+  const showPreviousSlide = (): void => setSlideIndex(slideIndex - 1);
+  useBackButton(isFocused && slideIndex > 0, showPreviousSlide);
 
   if (slideIndex === 0) return <WelcomeSlide onNext={() => setSlideIndex(1)} />;
-  if (slideIndex === 1)
-    return <LocationSlide onBack={() => setSlideIndex(0)} onNext={() => setSlideIndex(2)} />;
-  return <NotificationSlide onBack={() => setSlideIndex(1)} onNext={completeOnboarding} />;
+  if (slideIndex === 1) return <LocationSlide onBack={showPreviousSlide} onNext={() => setSlideIndex(2)} />;
+  return (
+    <NotificationSlide
+      onBack={showPreviousSlide}
+      onNext={() => saveSettings({ hasCompletedOnboarding: true })}
+    />
+  );
 }

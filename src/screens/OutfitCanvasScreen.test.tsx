@@ -25,6 +25,11 @@ async function editSelectedShirt() {
   return app;
 }
 
+function dragShirt() {
+  const events = [0, 0, 40, 40].map((translationX) => ({ translationX }));
+  fireGestureHandler(getByGestureTestId('drag-shirt'), events);
+}
+
 async function saveShirtPlacement(app) {
   await flushPromises();
   await pressControl('Save outfit');
@@ -70,6 +75,19 @@ it('rotates the selected item with a twist', async () => {
     { rotation: Math.PI / 2 },
   ]);
   expect((await saveShirtPlacement(app)).rotation).toBeCloseTo(90);
+});
+
+it('moves an item with a drag', async () => {
+  const app = await editSelectedShirt();
+  dragShirt();
+  expect((await saveShirtPlacement(app)).centerX).toBeGreaterThan(0.5);
+});
+
+it('does not move an item under one finger of a pinch', async () => {
+  const app = await editSelectedShirt();
+  getByGestureTestId('pinch').handlers.onTouchesDown({ numberOfTouches: 2 });
+  dragShirt();
+  expect((await saveShirtPlacement(app)).centerX).toBe(0.5);
 });
 
 it('cannot save a single item', async () => {

@@ -17,6 +17,7 @@ import { placeItems } from '../domain/canvas';
 import { arrangeFlatLay } from '../domain/flatLay';
 import { getRecords } from '../domain/records';
 import { useApp, useData } from '../hooks/useApp';
+import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { playSuccessHaptic } from '../services/haptics';
@@ -27,9 +28,10 @@ import { MIN_OUTFIT_SIZE, type Placement } from '../types/outfit';
 
 const NEW_OUTFIT_DETAILS: OutfitDetails = { name: 'My outfit', occasion: 'everyday' };
 
-export function OutfitCanvasScreen({ navigation, route }: StackScreenProps<'OutfitCanvas'>): ReactElement {
+export function OutfitCanvasScreen({ route }: StackScreenProps<'OutfitCanvas'>): ReactElement {
   const app = useApp();
   const runSave = useSaveAction();
+  const closeScreen = useCloseScreen();
   const allItems = useData((data) => data.items);
   const [outfitId] = useState(() => route.params?.outfitId ?? app.services.createId());
   const [outfit] = useState(() => app.data.getState().outfits.get(outfitId));
@@ -67,7 +69,7 @@ export function OutfitCanvasScreen({ navigation, route }: StackScreenProps<'Outf
     if (!(await runSave(saveCanvasOutfit(app, outfitId, placements, { name, occasion })))) return;
     playSuccessHaptic();
     allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   };
 
   const header = (

@@ -4,8 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { StyleSheet, View } from 'react-native';
 
 import { ItemTile } from '../components/closet/ItemTile';
 import { AppText } from '../components/common/AppText';
@@ -16,9 +15,8 @@ import { StackHeader } from '../components/common/Headers';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
-import { useToast } from '../components/common/ToastProvider';
-import { FlatLay } from '../components/outfit/FlatLay';
 import { OutfitDetailsSheet } from '../components/outfit/OutfitDetailsSheet';
+import { ShareableFlatLay } from '../components/outfit/ShareableFlatLay';
 import { OCCASION_LABELS } from '../data/labels';
 import { formatLongDate, toLocalDate } from '../domain/dates';
 import { formatCount } from '../domain/text';
@@ -28,11 +26,11 @@ import { useOpenItem } from '../hooks/useOpenItem';
 import { useOutfitItems } from '../hooks/useOutfitItems';
 import { useRetainedRecord } from '../hooks/useRetainedRecord';
 import { useSaveAction } from '../hooks/useSaveAction';
+import { useShareImage } from '../hooks/useShareImage';
 import { playImpactHaptic, playSuccessHaptic } from '../services/haptics';
 import { deleteOutfit, updateOutfitDetails, type OutfitDetails } from '../stores/outfitActions';
 import { markOutfitWorn, unmarkOutfitWorn } from '../stores/wearActions';
 import { SPACING } from '../styles/metrics';
-import { createThemedStyles } from '../styles/theme';
 import type { StackScreenProps } from '../types/navigation';
 
 export function OutfitDetailScreen({
@@ -40,11 +38,9 @@ export function OutfitDetailScreen({
   route,
 }: StackScreenProps<'OutfitDetail'>): ReactElement | null {
   const { outfitId } = route.params;
-  const styles = useStyles();
   const app = useApp();
   const runSave = useSaveAction();
   const confirm = useConfirm();
-  const showToast = useToast();
   const openItem = useOpenItem();
   const today = useSession((session) => session.today);
   const isWornToday = useData((data) => isOutfitWorn(data.wearRecords.get(today), outfitId));
@@ -52,22 +48,18 @@ export function OutfitDetailScreen({
   const outfit = useRetainedRecord(storedOutfit?.saved ? storedOutfit : undefined);
   const items = useOutfitItems(outfit?.itemIds ?? []);
   const flatLayRef = useRef<View>(null);
+  const shareImage = useShareImage(flatLayRef);
   const [isRenaming, setIsRenaming] = useState(false);
   if (!outfit) return null;
 
-  const shareImage = async (): Promise<void> => {
-    try {
-      await app.services.sharing.shareFile(await captureRef(flatLayRef, { format: 'png' }), 'image/png');
-    } catch {
-      showToast("Couldn't share this outfit. Try again.");
-    }
-  };
   const confirmDeletion = async (): Promise<void> => {
-    const message = 'The clothes stay in your closet, and the days you wore it stay in your calendar.';
-    if (
-      !(await confirm({ title: 'Delete this outfit?', message, confirmLabel: 'Delete', isDestructive: true }))
-    )
-      return;
+    const isConfirmed = await confirm({
+      title: 'Delete this outfit?',
+      message: 'The clothes stay in your closet, and the days you wore it stay in your calendar.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     playImpactHaptic();
     await runSave(deleteOutfit(app, outfitId));
   };
@@ -103,9 +95,7 @@ export function OutfitDetailScreen({
 
   return (
     <Screen isScrollable header={header} footer={footer}>
-      <View ref={flatLayRef} collapsable={false} style={styles.captureFrame}>
-        <FlatLay items={items} placements={outfit.placements} isLarge style={styles.flatLay} />
-      </View>
+      <ShareableFlatLay ref={flatLayRef} outfit={outfit} />
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           <AppText role="heading" variant="title">
@@ -134,11 +124,8 @@ export function OutfitDetailScreen({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  // Opaque, because apps that receive the image fill transparent corners with black.
-  captureFrame: { backgroundColor: colors.background },
-  flatLay: { aspectRatio: 1 },
+const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.md },
   titles: { flex: 1 },
   reason: { marginTop: SPACING.sm },
-}));
+});

@@ -46,10 +46,10 @@ it.each([
   expect(hasPremium(app)).toBe(false);
 });
 
-it('says so when there is nothing to restore', async () => {
+it('shows a message when there is nothing to restore', async () => {
   await openPaywall();
   await pressControl('Restore');
-  expect(screen.getByText(/No active subscription/)).toBeOnTheScreen();
+  expect(screen.getByText(/Nothing to restore/)).toBeOnTheScreen();
 });
 
 it('restores an existing subscription', async () => {

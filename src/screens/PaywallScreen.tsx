@@ -10,7 +10,9 @@ import { Screen } from '../components/common/Screen';
 import { Skeleton } from '../components/common/Skeleton';
 import { TextLink } from '../components/common/TextLink';
 import { PlanOption } from '../components/paywall/PlanOption';
-import { PremiumPitch } from '../components/paywall/PremiumPitch';
+import { PremiumBenefits } from '../components/paywall/PremiumBenefits';
+import { STORE_MESSAGES } from '../components/paywall/storeMessages';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useApp } from '../hooks/useApp';
 import { usePlans } from '../hooks/usePlans';
 import { playSuccessHaptic } from '../services/haptics';
@@ -18,14 +20,7 @@ import { purchasePlan, restorePurchases } from '../stores/entitlementActions';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../styles/metrics';
 import type { StackScreenProps } from '../types/navigation';
 
-const MESSAGES = {
-  cancelled: "Purchase cancelled. You haven't been charged.",
-  refused: 'The store declined the purchase. Check your payment method and try again.',
-  nothingToRestore: 'No active subscription was found for this store account.',
-  unreachable: "Couldn't reach the store. Check your connection and try again.",
-};
-
-type StoreOutcome = 'purchased' | keyof typeof MESSAGES;
+type StoreOutcome = 'purchased' | keyof typeof STORE_MESSAGES;
 
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactElement {
   const app = useApp();
@@ -35,6 +30,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const [isBusy, setIsBusy] = useState(false);
   // State updates too late to stop a double tap.
   const isRequestRunning = useRef(false);
+  useAnnouncement(message);
 
   const plans = plansState.status === 'ready' ? plansState.plans : [];
   const selectedPlan = plans.find((plan) => plan.id === chosenPlanId) ?? plans[0];
@@ -44,10 +40,11 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     if (isRequestRunning.current) return;
     isRequestRunning.current = true;
     setIsBusy(true);
+    setMessage(null);
     const outcome = await sendRequest().catch((): StoreOutcome => 'unreachable');
     isRequestRunning.current = false;
     setIsBusy(false);
-    if (outcome !== 'purchased') return setMessage(MESSAGES[outcome]);
+    if (outcome !== 'purchased') return setMessage(STORE_MESSAGES[outcome]);
 
     playSuccessHaptic();
     if (!navigation.isFocused()) return;
@@ -59,7 +56,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
 
   return (
     <Screen isScrollable header={<StackHeader isModal />}>
-      <PremiumPitch reason={route.params.reason} />
+      <PremiumBenefits reason={route.params.reason} />
       <View style={styles.offer}>
         {plansState.status === 'loading' && (
           <>
@@ -72,7 +69,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
           <Banner
             icon={CircleAlert}
             tone="neutral"
-            message={MESSAGES.unreachable}
+            message={STORE_MESSAGES.unreachable}
             action={{ label: 'Retry', onPress: reloadPlans }}
           />
         )}

@@ -4,6 +4,8 @@ import { Linking } from 'react-native';
 import { buildItem, buildOutfit, buildSnapshot, TEST_TODAY } from '../../dev/testing/records';
 import { flushPromises, openTab, pressControl, relaunchApp, renderApp } from '../../dev/testing/renderApp';
 
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/outfit.png' }));
+
 const ITEMS = [buildItem('sweater', 'sweater'), buildItem('jeans', 'jeans'), buildItem('boots', 'boots')];
 const SECOND_SWEATER = buildItem('white-sweater', 'sweater', { colors: ['#FFFFFF'], warmth: 3 });
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
@@ -44,7 +46,7 @@ describe('weather', () => {
     expect(screen.getByRole('alert', { name: /go by the season/ })).toBeOnTheScreen();
 
     app.services.weather.isUnreachable = false;
-    await pressControl('Try again');
+    await pressControl('Retry');
 
     expect(screen.getByText('Rain · feels like 6°')).toBeOnTheScreen();
   });
@@ -89,6 +91,13 @@ describe('outfit', () => {
 
     await pressControl('Undo');
     expect(app.data.getState().wearRecords.has(TEST_TODAY)).toBe(false);
+  });
+
+  it('shares an unsaved outfit as an image', async () => {
+    const app = await renderApp({ items: ITEMS });
+    await pressControl('Share outfit');
+    await pressControl('Share as image');
+    expect(app.services.sharedUris).toEqual(['file:///cache/outfit.png']);
   });
 
   it('returns to an earlier outfit without using a suggestion', async () => {

@@ -7,7 +7,7 @@ import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { NumberedStep } from '../components/widget/NumberedStep';
-import { WallpaperStage } from '../components/widget/WallpaperStage';
+import { WallpaperBackground } from '../components/widget/WallpaperBackground';
 import { WidgetPreview, type WidgetSize } from '../components/widget/WidgetPreview';
 import { buildWidgetPayload } from '../domain/widgetPayload';
 import { useApp, useData, useSession } from '../hooks/useApp';
@@ -41,9 +41,9 @@ export function WidgetGuideScreen(): ReactElement {
   return (
     <Screen isScrollable header={<StackHeader title="Home screen widget" />}>
       <View style={styles.preview}>
-        <WallpaperStage>
+        <WallpaperBackground>
           <WidgetPreview payload={payload} size={size} />
-        </WallpaperStage>
+        </WallpaperBackground>
         <SegmentedControl options={SIZE_OPTIONS} selectedValue={size} onChange={setSize} />
         <AppText color="textSecondary">
           This is your widget right now. It follows the forecast through the day and has the new outfit ready

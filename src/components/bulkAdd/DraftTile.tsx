@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { findNamedColor } from '../../domain/colors';
 import { describeItem } from '../../domain/garments';
 import { capitalizeFirst } from '../../domain/text';
 import { useAnalysis } from '../../hooks/useAnalysisStatus';
@@ -11,6 +10,7 @@ import { createThemedStyles, useColors } from '../../styles/theme';
 import type { Item } from '../../types/item';
 import { ItemTile } from '../closet/ItemTile';
 import { AppText } from '../common/AppText';
+import { formatColorNames } from '../common/ColorsRow';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
@@ -28,10 +28,7 @@ function getCaption(
     if (aiStatus === 'pending') return [isAnalyzing ? 'Detecting…' : 'Waiting', ''];
     return ["Couldn't detect", 'Tap to fill in'];
   }
-  return [
-    capitalizeFirst(type || category),
-    capitalizeFirst(colors.map((hex) => findNamedColor(hex).name).join(', ')),
-  ];
+  return [capitalizeFirst(type || category), formatColorNames(colors)];
 }
 
 /** Memoized: pass stable callbacks. */

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { transformPlacement } from '../../domain/canvas';
-import { RADIUS } from '../../styles/metrics';
+import { RADIUS, SCREEN_MARGIN } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { Item } from '../../types/item';
 import type { Placement } from '../../types/outfit';
@@ -32,11 +32,14 @@ export function CanvasBoard({
 }: CanvasBoardProps): ReactElement {
   const styles = useStyles();
   const [tileSize, setTileSize] = useState(1);
+  const maxTileSize = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const isMultiTouch = useSharedValue(false);
   const livePlacements = useSharedValue(placements);
   useEffect(() => livePlacements.set(placements), [livePlacements, placements]);
 
   const pinchGesture = Gesture.Pinch()
     .withTestId('pinch')
+    .onTouchesDown(({ numberOfTouches }) => isMultiTouch.set(numberOfTouches > 1))
     .onChange(({ scaleChange }) => {
       livePlacements.set(transformPlacement(livePlacements.get(), selectedItemId, { scale: scaleChange }));
     })
@@ -61,6 +64,8 @@ export function CanvasBoard({
           item={item}
           placement={placement}
           livePlacements={livePlacements}
+          boardGestures={[pinchGesture, rotationGesture]}
+          isMultiTouch={isMultiTouch}
           boardSize={tileSize * BOARD_SCALE}
           isSelected={item.id === selectedItemId}
           onSelect={onSelect}
@@ -73,7 +78,7 @@ export function CanvasBoard({
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) => setTileSize(Math.min(layout.width, layout.height))}
-      style={styles.area}
+      style={[styles.area, { maxHeight: maxTileSize }]}
     >
       <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, rotationGesture)}>
         <View style={[styles.tile, { width: tileSize, height: tileSize }]}>
@@ -85,7 +90,8 @@ export function CanvasBoard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  area: { flexShrink: 1, width: '100%', aspectRatio: 1, minHeight: 160, alignItems: 'center' },
+  // With `aspectRatio`, Yoga would also shrink the width on a short screen and leave the tile off center.
+  area: { flex: 1, minHeight: 160, alignItems: 'center' },
   tile: {
     position: 'absolute',
     alignItems: 'center',

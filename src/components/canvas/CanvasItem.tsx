@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type GestureType } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -19,6 +19,9 @@ interface CanvasItemProps {
   placement: Placement;
   /** The placements during a gesture. */
   livePlacements: SharedValue<Placement[]>;
+  boardGestures: GestureType[];
+  /** True from a second finger on the board until the next single touch. */
+  isMultiTouch: SharedValue<boolean>;
   boardSize: number;
   isSelected: boolean;
   onSelect: (itemId: string) => void;
@@ -29,6 +32,8 @@ export function CanvasItem({
   item,
   placement,
   livePlacements,
+  boardGestures,
+  isMultiTouch,
   boardSize,
   isSelected,
   onSelect,
@@ -37,11 +42,16 @@ export function CanvasItem({
   const styles = useStyles();
   const { id: itemId, imageAspectRatio } = item;
 
+  // A pinch can have just one of its fingers on this item. That must neither cancel the pinch nor move the item.
   const dragGesture = Gesture.Pan()
     .withTestId(`drag-${itemId}`)
     .maxPointers(1)
-    .onStart(() => scheduleOnRN(onSelect, itemId))
+    .simultaneousWithExternalGesture(...boardGestures)
+    .onStart(() => {
+      if (!isMultiTouch.get()) scheduleOnRN(onSelect, itemId);
+    })
     .onChange(({ changeX, changeY }) => {
+      if (isMultiTouch.get()) return;
       const change = { offsetX: changeX / boardSize, offsetY: changeY / boardSize };
       livePlacements.set(transformPlacement(livePlacements.get(), itemId, change));
     })

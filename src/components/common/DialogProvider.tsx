@@ -46,6 +46,12 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** Returns a function that closes the open dialog without running any of its actions. */
+export function useDismissDialog(): () => void {
+  const setDialog = useContext(DialogContext);
+  return useCallback(() => setDialog(null), [setDialog]);
+}
+
 /** Returns a function that asks a question and resolves to whether the user confirmed. */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const setDialog = useContext(DialogContext);

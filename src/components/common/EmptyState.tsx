@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../styles/metrics';
-import { createThemedStyles } from '../../styles/theme';
+import { SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
 import { IllustrationFan, type IllustrationTriple } from './IllustrationFan';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -17,13 +16,12 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Explains an empty or failed screen. `children` are the buttons for the next step. */
 export function EmptyState({ title, message, illustrations, icon, children }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.container}>
       {illustrations && <IllustrationFan names={illustrations} />}
       {icon && (
-        <View style={styles.iconCircle}>
-          <Icon icon={icon} size={30} />
+        <View style={styles.badge}>
+          <IconBadge icon={icon} size={68} />
         </View>
       )}
       <AppText role="heading" variant="subtitle" isCentered>
@@ -37,7 +35,7 @@ export function EmptyState({ title, message, illustrations, icon, children }: Em
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -45,12 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
-  iconCircle: {
-    alignSelf: 'center',
-    marginBottom: SPACING.sm,
-    padding: 20,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accentSubtle,
-  },
+  badge: { marginBottom: SPACING.sm },
   actions: { gap: SPACING.sm, marginTop: SPACING.md },
-}));
+});

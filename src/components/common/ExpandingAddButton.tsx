@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import {
   BUTTON_HEIGHT,
   FLOATING_BUTTON_CLEARANCE,
@@ -29,9 +30,10 @@ export function ExpandingAddButton({ choices, onBeforeExpand }: ExpandingAddButt
   const collapseChoices = (): void => setIsExpanded(false);
   const toggleChoices = (): void => setIsExpanded(!isExpanded && onBeforeExpand(() => setIsExpanded(true)));
   useBackButton(isExpanded, collapseChoices);
+  useScreenBlur(collapseChoices);
 
   return (
-    <>
+    <View accessibilityViewIsModal={isExpanded} collapsable={false} style={styles.container}>
       {isExpanded && (
         <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.overlay}>
           <Pressable aria-hidden onPress={collapseChoices} style={[styles.overlay, styles.backdrop]} />
@@ -54,11 +56,12 @@ export function ExpandingAddButton({ choices, onBeforeExpand }: ExpandingAddButt
         </Animated.View>
       )}
       <FloatingButton label="Add" isExpanded={isExpanded} onPress={toggleChoices} />
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   overlay: { position: 'absolute', inset: 0 },
   backdrop: { backgroundColor: colors.background, opacity: 0.8 },
   choices: {

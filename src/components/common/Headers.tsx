@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -28,14 +28,10 @@ interface StackHeaderProps extends PropsWithChildren {
 
 /** The header of a pushed screen. `children` are its trailing controls. */
 export function StackHeader({ title, isModal, children }: StackHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={isModal ? X : ArrowLeft}
-        label={isModal ? 'Close' : 'Back'}
-        onPress={() => navigation.goBack()}
-      />
+      <IconButton icon={isModal ? X : ArrowLeft} label={isModal ? 'Close' : 'Back'} onPress={closeScreen} />
       <View style={styles.title}>
         {title ? (
           <AppText role="heading" variant="heading" isCentered numberOfLines={1}>

@@ -22,7 +22,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   return (
     <OverlayCountContext value={setOverlayCount}>
       <PortalProvider>
-        <View aria-hidden={overlayCount > 0} style={styles.content}>
+        {/* A flattened view would reparent the whole native stack each time `aria-hidden` changes. */}
+        <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
           {children}
         </View>
       </PortalProvider>

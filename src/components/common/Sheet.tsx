@@ -6,6 +6,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -24,8 +26,9 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useOverlay(onClose);
+  useAnnouncement(title);
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.backdrop}>
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
@@ -65,11 +68,12 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
 }
 
 /**
- * A bottom sheet, open for as long as it is mounted.
+ * A bottom sheet, open for as long as it is mounted. It calls `onClose` when its screen loses focus.
  * Its content renders in a portal one commit later, so a text input must keep its state in a child component.
  */
 export function Sheet(props: SheetProps): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
+  useScreenBlur(props.onClose);
   return (
     <Portal>
       <SheetPanel {...props} />

@@ -14,7 +14,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   return (
     <FieldRow {...rowProps}>
       <Switch
-        aria-label={rowProps.label}
+        // `Switch` passes its props straight to a native view, which ignores `aria-label`.
+        accessibilityLabel={rowProps.label}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: colors.borderStrong, true: colors.accent }}

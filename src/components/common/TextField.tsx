@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { TEXT_STYLES } from '../../styles/typography';
@@ -13,6 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" color="textSecondary" aria-hidden>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useAnalysis } from '../../hooks/useAnalysisStatus';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import type { Item } from '../../types/item';
@@ -44,10 +45,11 @@ function StepRow({
 export function AnalysisProgress({ item }: { item: Item }): ReactElement {
   const styles = useStyles();
   const isDetecting = useAnalysis(({ steps }) => steps.get(item.id) === 'detecting');
+  useAnnouncement(isDetecting ? 'Detecting…' : 'Removing background…');
   return (
     <View>
       <PhotoFrame images={item} label="Your photo" />
-      <View aria-live="polite" style={styles.steps}>
+      <View style={styles.steps}>
         <StepRow label="Removing background…" state={isDetecting ? 'complete' : 'active'} />
         <StepRow label="Detecting…" state={isDetecting ? 'active' : 'waiting'} />
       </View>

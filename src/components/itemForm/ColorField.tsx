@@ -9,8 +9,8 @@ import { useColors } from '../../styles/theme';
 import { MAX_COLOR_COUNT } from '../../types/item';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ColorsRow } from '../common/ColorsRow';
 import { ColorSwatch } from '../common/ColorSwatch';
-import { FieldRow } from '../common/FieldRow';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
 
@@ -59,17 +59,10 @@ function Palette({ colors, onChange }: ColorFieldProps): ReactElement {
 export function ColorField({ colors, onChange }: ColorFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const closePicker = (): void => setIsPickerOpen(false);
-  const colorNames = capitalizeFirst([...new Set(colors.map((hex) => findNamedColor(hex).name))].join(', '));
 
   return (
     <>
-      <FieldRow label="Colours" value={colorNames || 'Choose'} onPress={() => setIsPickerOpen(true)}>
-        <View style={styles.swatches}>
-          {colors.map((hex) => (
-            <ColorSwatch key={hex} hex={hex} />
-          ))}
-        </View>
-      </FieldRow>
+      <ColorsRow colors={colors} onPress={() => setIsPickerOpen(true)} />
       {isPickerOpen && (
         <Sheet title="Colours" onClose={closePicker} footer={<Button label="Done" onPress={closePicker} />}>
           <AppText color="textSecondary">{`Pick up to ${MAX_COLOR_COUNT}, the main colour first.`}</AppText>
@@ -81,7 +74,6 @@ export function ColorField({ colors, onChange }: ColorFieldProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', gap: SPACING.xs, marginRight: -SPACING.xs },
   palette: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.md },
   option: {
     width: '20%',

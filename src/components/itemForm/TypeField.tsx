@@ -4,7 +4,7 @@ import { getTypeSuggestions } from '../../domain/itemEdits';
 import { capitalizeFirst } from '../../domain/text';
 import type { ItemFormState } from '../../hooks/useItemForm';
 import { Chip } from '../common/Chip';
-import { ChipRow } from '../common/ChipRow';
+import { ChipGroup } from '../common/ChipRow';
 import { Sheet } from '../common/Sheet';
 import { TypePicker } from './TypePicker';
 
@@ -20,7 +20,7 @@ export function TypeField({ form }: { form: ItemFormState }): ReactElement {
 
   return (
     <>
-      <ChipRow>
+      <ChipGroup>
         {suggestions.map((type) => (
           <Chip
             key={type}
@@ -35,7 +35,7 @@ export function TypeField({ form }: { form: ItemFormState }): ReactElement {
           accessibilityLabel={suggestions.length > 0 ? 'More types' : 'Choose a type'}
           onPress={() => setIsPickerOpen(true)}
         />
-      </ChipRow>
+      </ChipGroup>
       {isPickerOpen && (
         <Sheet title="Type" isFullHeight onClose={() => setIsPickerOpen(false)}>
           <TypePicker item={editedItem} onSelect={selectType} />

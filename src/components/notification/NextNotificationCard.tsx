@@ -23,7 +23,7 @@ function formatDay(date: LocalDate, today: LocalDate): string {
 function explainEmptySchedule({ dailyOutfitAlerts, outerwearAlerts }: Settings): string {
   if (dailyOutfitAlerts) return 'Your daily outfit starts once your closet has a top, a bottom and shoes.';
   return outerwearAlerts
-    ? 'No cold or wet mornings in the forecast. We’ll tell you when one is coming.'
+    ? 'No cold or wet mornings in the forecast. Togs will tell you when one is coming.'
     : 'Both notifications are off.';
 }
 

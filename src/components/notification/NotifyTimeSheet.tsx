@@ -3,24 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { combineDateAndTime, formatClockTime } from '../../domain/dates';
 import { useApp, useData, useSession } from '../../hooks/useApp';
-import { useSaveAction } from '../../hooks/useSaveAction';
-import { updateSettings } from '../../stores/settingsActions';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { SPACING } from '../../styles/metrics';
 import { ColorSchemeContext } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 
 export function NotifyTimeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const app = useApp();
-  const { TimePicker } = app.services;
+  const { TimePicker } = useApp().services;
   const colorScheme = useContext(ColorSchemeContext);
-  const runSaveAction = useSaveAction();
+  const saveSettings = useSaveSettings();
   const today = useSession((session) => session.today);
   const notifyTime = useData((data) => data.settings.notifyTime);
   const [time, setTime] = useState(() => combineDateAndTime(today, notifyTime));
 
   const saveTime = async (): Promise<void> => {
-    if (await runSaveAction(updateSettings(app, { notifyTime: formatClockTime(time, true) }))) onClose();
+    if (await saveSettings({ notifyTime: formatClockTime(time, true) })) onClose();
   };
 
   return (

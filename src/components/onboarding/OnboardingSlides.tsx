@@ -41,7 +41,7 @@ export function WelcomeSlide({ onNext }: Pick<SlideNavigation, 'onNext'>): React
 export function LocationSlide({ onBack, onNext }: SlideNavigation): ReactElement {
   const app = useApp();
   const navigation = useNavigation();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const openCitySearch = (): void => navigation.navigate('CitySearch');
 
   // Advances on returning from the city search with a city or the location permission.
@@ -68,7 +68,7 @@ export function LocationSlide({ onBack, onNext }: SlideNavigation): ReactElement
       onBack={onBack}
       onSkip={onNext}
     >
-      <Button label="Allow" onPress={() => void runSaveAction(requestLocation())} />
+      <Button label="Allow" onPress={() => void runSave(requestLocation())} />
       <Button label="Enter city manually" variant="secondary" onPress={openCitySearch} />
     </Slide>
   );
@@ -77,7 +77,7 @@ export function LocationSlide({ onBack, onNext }: SlideNavigation): ReactElement
 export function NotificationSlide({ onBack, onNext }: SlideNavigation): ReactElement {
   const app = useApp();
   const confirm = useConfirm();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
 
   const requestNotifications = async (): Promise<void> => {
     if ((await requestNotificationPermission(app)) === 'blocked') {
@@ -101,7 +101,7 @@ export function NotificationSlide({ onBack, onNext }: SlideNavigation): ReactEle
       message="One notification a day at most, with your outfit and a nudge when you need a coat."
       onBack={onBack}
     >
-      <Button label="Turn on notifications" onPress={() => void runSaveAction(requestNotifications())} />
+      <Button label="Turn on notifications" onPress={() => void runSave(requestNotifications())} />
       <Button label="Not now" variant="secondary" onPress={onNext} />
     </Slide>
   );

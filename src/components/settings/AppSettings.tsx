@@ -9,8 +9,7 @@ import { combineDateAndTime, formatClockTime } from '../../domain/dates';
 import { useApp, useData, useIsPremium, useSession } from '../../hooks/useApp';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePaywall } from '../../hooks/usePaywall';
-import { useSaveAction } from '../../hooks/useSaveAction';
-import { updateSettings } from '../../stores/settingsActions';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
 import { FieldRow } from '../common/FieldRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { SwitchRow } from '../common/SwitchRow';
@@ -39,12 +38,11 @@ function NotificationsRow(): ReactElement {
 }
 
 function DarkModeRow(): ReactElement {
-  const app = useApp();
   const isPremium = useIsPremium();
   const isDarkModeSet = useData((data) => data.settings.darkMode);
   const openPaywall = usePaywall();
-  const saveAction = useSaveAction();
-  const saveDarkMode = (darkMode: boolean): void => void saveAction(updateSettings(app, { darkMode }));
+  const saveSettings = useSaveSettings();
+  const saveDarkMode = (darkMode: boolean): void => void saveSettings({ darkMode });
 
   return (
     <SwitchRow

@@ -22,7 +22,7 @@ export function DeleteAllRow(): ReactElement {
       await deleteAllData(app);
       playImpactHaptic();
     } catch {
-      showToast("Some data couldn't be deleted.", { label: 'Try again', onPress: runDeletion });
+      showToast("Some data couldn't be deleted.", { label: 'Retry', onPress: runDeletion });
     }
   }
 

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../styles/metrics';
-import { createThemedStyles } from '../../styles/theme';
+import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { StackHeader } from '../common/Headers';
-import { Icon } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
 import { Screen } from '../common/Screen';
 
 export interface DocumentSection {
@@ -25,13 +24,10 @@ interface DocumentPageProps {
 }
 
 function SectionCard({ icon, title, text, entries = [] }: DocumentSection): ReactElement {
-  const styles = useStyles();
   return (
     <Card style={styles.section}>
       <View style={styles.sectionHeader}>
-        <View style={styles.badge}>
-          <Icon icon={icon} size={18} />
-        </View>
+        <IconBadge icon={icon} />
         <AppText role="heading" variant="heading" style={styles.sectionTitle}>
           {title}
         </AppText>
@@ -49,7 +45,6 @@ function SectionCard({ icon, title, text, entries = [] }: DocumentSection): Reac
 
 /** A read-only page: a headline, then one card for each section. */
 export function DocumentPage({ title, headline, introduction, sections }: DocumentPageProps): ReactElement {
-  const styles = useStyles();
   return (
     <Screen isScrollable header={<StackHeader title={title} />}>
       <View style={styles.page}>
@@ -67,11 +62,10 @@ export function DocumentPage({ title, headline, introduction, sections }: Docume
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   page: { gap: SPACING.md },
   introduction: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   section: { gap: SPACING.md },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   sectionTitle: { flex: 1 },
-  badge: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.accentSubtle },
-}));
+});

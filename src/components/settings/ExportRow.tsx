@@ -2,11 +2,11 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 
 import { useApp } from '../../hooks/useApp';
+import { useTransfer } from '../../hooks/useTransfer';
 import { createExport, shareExport } from '../../stores/exportActions';
 import { FieldRow } from '../common/FieldRow';
 import { useToast } from '../common/ToastProvider';
 import { TransferSheet } from './TransferSheet';
-import { useTransfer } from './useTransfer';
 
 export function ExportRow(): ReactElement {
   const app = useApp();

@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 
 import { useApp } from '../../hooks/useApp';
+import { useTransfer } from '../../hooks/useTransfer';
 import { playSuccessHaptic } from '../../services/haptics';
 import { applyImport, openImport, type PendingImport } from '../../stores/importActions';
 import { useConfirm } from '../common/DialogProvider';
@@ -10,7 +11,6 @@ import { useToast } from '../common/ToastProvider';
 import { getImportErrorMessage } from './importErrorMessages';
 import { ImportPreviewSheet } from './ImportPreviewSheet';
 import { TransferSheet } from './TransferSheet';
-import { useTransfer } from './useTransfer';
 
 interface OpenPreview extends Pick<PendingImport, 'preview'> {
   submitAnswer(isConfirmed: boolean): void;

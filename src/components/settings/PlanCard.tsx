@@ -1,18 +1,17 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatLongDate, toLocalDate } from '../../domain/dates';
 import { FREE_DAILY_SUGGESTION_LIMIT, FREE_ITEM_LIMIT } from '../../domain/limits';
 import { useData, useIsPremium } from '../../hooks/useApp';
 import { usePaywall } from '../../hooks/usePaywall';
 import { openSubscriptionManagement } from '../../services/storeLinks';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
-import { createThemedStyles } from '../../styles/theme';
+import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
 
 function describePremiumPlan(expiresAt: string | null): string {
   return expiresAt
@@ -29,7 +28,6 @@ function describeFreePlan(itemCount: number): string {
 }
 
 export function PlanCard(): ReactElement {
-  const styles = useStyles();
   const isPremium = useIsPremium();
   const expiresAt = useData((data) => data.entitlement?.expiresAt ?? null);
   const itemCount = useData((data) => data.items.size);
@@ -37,9 +35,7 @@ export function PlanCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <View style={styles.badge}>
-          <Icon icon={Sparkles} />
-        </View>
+        <IconBadge icon={Sparkles} size={44} />
         <View style={styles.text}>
           <AppText variant="heading">{isPremium ? 'Togs Premium' : 'Free plan'}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -61,16 +57,8 @@ export function PlanCard(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACING.md, marginTop: SPACING.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  badge: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accentSubtle,
-  },
   text: { flex: 1 },
-}));
+});

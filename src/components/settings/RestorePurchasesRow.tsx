@@ -5,6 +5,7 @@ import { useApp } from '../../hooks/useApp';
 import { restorePurchases } from '../../stores/entitlementActions';
 import { FieldRow } from '../common/FieldRow';
 import { useToast } from '../common/ToastProvider';
+import { STORE_MESSAGES } from '../paywall/storeMessages';
 
 export function RestorePurchasesRow(): ReactElement {
   const app = useApp();
@@ -15,13 +16,9 @@ export function RestorePurchasesRow(): ReactElement {
     setIsRestoring(true);
     try {
       const isRestored = await restorePurchases(app);
-      showToast(
-        isRestored
-          ? 'Premium is restored.'
-          : 'Nothing to restore. This store account has no active subscription.',
-      );
+      showToast(isRestored ? 'Premium is restored.' : STORE_MESSAGES.nothingToRestore);
     } catch {
-      showToast("Couldn't reach the store. Check your connection, then try again.");
+      showToast(STORE_MESSAGES.unreachable);
     }
     setIsRestoring(false);
   }

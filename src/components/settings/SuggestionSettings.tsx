@@ -5,14 +5,13 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { OCCASION_LABELS } from '../../data/labels';
-import { useApp, useData } from '../../hooks/useApp';
-import { useSaveAction } from '../../hooks/useSaveAction';
-import { updateSettings } from '../../stores/settingsActions';
+import { useData } from '../../hooks/useApp';
+import { useSaveSettings } from '../../hooks/useSaveSettings';
+import { useWeatherState } from '../../hooks/useWeather';
 import { OCCASIONS } from '../../types/outfit';
-import type { Settings, TemperatureUnit, WarmthOffset } from '../../types/settings';
+import type { TemperatureUnit, WarmthOffset } from '../../types/settings';
 import { FieldRow } from '../common/FieldRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -32,12 +31,10 @@ const WARMTH_CHOICES: Choice<WarmthOffset>[] = [
 ];
 
 export function SuggestionSettings(): ReactElement {
-  const app = useApp();
   const navigation = useNavigation();
-  const saveAction = useSaveAction();
+  const saveSettings = useSaveSettings();
   const settings = useData((data) => data.settings);
-  const canUseLocation = useStore(app.weather, (weather) => weather.locationPermission === 'granted');
-  const saveSettings = (changes: Partial<Settings>): void => void saveAction(updateSettings(app, changes));
+  const canUseLocation = useWeatherState((weather) => weather.locationPermission === 'granted');
 
   return (
     <>

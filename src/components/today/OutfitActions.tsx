@@ -23,7 +23,7 @@ const MIN_WIDTH_FOR_ICONS = 375;
 export function OutfitActions({ outfit, isWorn }: { outfit: Outfit; isWorn: boolean }): ReactElement {
   const app = useApp();
   const showToast = useToast();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const requestSuggestion = useSuggestionRequest();
   const isPending = useIsSuggestionPending();
   const isPremium = useIsPremium();
@@ -33,12 +33,12 @@ export function OutfitActions({ outfit, isWorn }: { outfit: Outfit; isWorn: bool
   const regenerateIcon = remainingCount === 0 ? Lock : RefreshCw;
 
   const markWorn = async (): Promise<void> => {
-    if (!(await runSaveAction(markOutfitWorn(app, outfit, today)))) return;
+    if (!(await runSave(markOutfitWorn(app, outfit, today)))) return;
     playSuccessHaptic();
-    showToast('Added to your calendar', { label: 'Undo', onPress: () => void unmarkWorn() });
+    showToast('Added to your calendar.', { label: 'Undo', onPress: () => void unmarkWorn() });
   };
   const unmarkWorn = async (): Promise<void> => {
-    if (await runSaveAction(unmarkOutfitWorn(app, outfit.id, today))) showToast('Removed from your calendar');
+    if (await runSave(unmarkOutfitWorn(app, outfit.id, today))) showToast('Removed from your calendar.');
   };
 
   return (

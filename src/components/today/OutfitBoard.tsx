@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import Share from 'lucide-react-native/icons/share';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,7 +22,9 @@ import { useActionSheet } from '../common/DialogProvider';
 import { Icon } from '../common/Icon';
 import { FlatLay } from '../outfit/FlatLay';
 import { OutfitPager } from './OutfitPager';
+import { ShareSheet } from './ShareSheet';
 import { SwapSheet } from './SwapSheet';
+import { TileButton } from './TileButton';
 
 interface OutfitPageProps {
   outfit: Outfit;
@@ -60,11 +63,13 @@ export function OutfitBoard({
   shownOutfits,
   keptItemIds,
 }: Pick<ReadyOutfit, 'outfit' | 'shownOutfits' | 'keptItemIds'>): ReactElement {
+  const styles = useStyles();
   const app = useApp();
   const navigation = useNavigation();
   const showActionSheet = useActionSheet();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const [itemToSwap, setItemToSwap] = useState<Item | null>(null);
+  const [isSharing, setIsSharing] = useState(false);
 
   const openItemMenu = (item: Item): void => {
     const isKept = keptItemIds.includes(item.id);
@@ -105,8 +110,16 @@ export function OutfitBoard({
             onPressItem={(item) => pageOutfit === outfit && openItemMenu(item)}
           />
         )}
-        onSelect={({ id }) => runSaveAction(showEarlierOutfit(app, id))}
-      />
+        onSelect={({ id }) => runSave(showEarlierOutfit(app, id))}
+      >
+        <TileButton
+          icon={Share}
+          label="Share outfit"
+          position={styles.shareButton}
+          onPress={() => setIsSharing(true)}
+        />
+      </OutfitPager>
+      {isSharing && <ShareSheet outfit={outfit} onClose={() => setIsSharing(false)} />}
       {itemToSwap && <SwapSheet item={itemToSwap} onClose={() => setItemToSwap(null)} />}
     </>
   );
@@ -114,6 +127,7 @@ export function OutfitBoard({
 
 const useStyles = createThemedStyles((colors) => ({
   flatLay: { flex: 1 },
+  shareButton: { top: 0, right: 0 },
   keptBadge: {
     position: 'absolute',
     top: '30%',

@@ -1,9 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApp } from '../../hooks/useApp';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { playSuccessHaptic } from '../../services/haptics';
@@ -19,28 +20,30 @@ export function OutfitCaption({ outfit, isPlanned }: { outfit: Outfit; isPlanned
   const app = useApp();
   const navigation = useNavigation();
   const showToast = useToast();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
+  const description = isPlanned ? outfit.name : (outfit.reason ?? outfit.name);
+  useAnnouncement(useIsFocused() ? description : null);
 
   const saveOutfit = async (): Promise<void> => {
-    if (!(await runSaveAction(saveSuggestedOutfit(app, outfit.id)))) return;
+    if (!(await runSave(saveSuggestedOutfit(app, outfit.id)))) return;
     playSuccessHaptic();
-    showToast('Saved to Outfits', {
+    showToast('Saved to Outfits.', {
       label: 'Undo',
-      onPress: () => void runSaveAction(unsaveSuggestedOutfit(app, outfit.id)),
+      onPress: () => void runSave(unsaveSuggestedOutfit(app, outfit.id)),
     });
   };
   const openOutfit = (): void => navigation.navigate('OutfitDetail', { outfitId: outfit.id });
 
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.description}>
+      <View style={styles.description}>
         {isPlanned && (
           <AppText variant="captionStrong" color="textSecondary">
             Planned for today
           </AppText>
         )}
         <AppText testID="outfit-reason" style={styles.reason}>
-          {isPlanned ? outfit.name : (outfit.reason ?? outfit.name)}
+          {description}
         </AppText>
       </View>
       <Button

@@ -1,17 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADIUS, SPACING } from '../../styles/metrics';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { Outfit } from '../../types/outfit';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { TileButton } from './TileButton';
 
 export const MIN_OUTFIT_HEIGHT = 150;
 const PAN_ACTIVATION_DISTANCE = 12;
@@ -20,9 +19,10 @@ const PAGE_CHANGE_DISTANCE = 70;
 const VELOCITY_PROJECTION_SECONDS = 0.15;
 /** In pages. */
 const MAX_OVERSCROLL = 0.08;
+const ARROW_TOP = '56%';
 const TIMING = { duration: MOTION_DURATION_MS };
 
-interface OutfitPagerProps {
+interface OutfitPagerProps extends PropsWithChildren {
   outfits: readonly Outfit[];
   currentIndex: number;
   renderOutfit: (outfit: Outfit) => ReactElement;
@@ -30,27 +30,16 @@ interface OutfitPagerProps {
   onSelect: (outfit: Outfit) => Promise<boolean>;
 }
 
-function PagerArrow({ isPrevious, onPress }: { isPrevious?: boolean; onPress: () => void }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={isPrevious ? 'Previous outfit' : 'Next outfit'}
-      onPress={onPress}
-      style={[styles.arrow, isPrevious ? styles.previousArrow : styles.nextArrow]}
-    >
-      <View style={styles.arrowCircle}>
-        <Icon icon={isPrevious ? ChevronLeft : ChevronRight} size={18} />
-      </View>
-    </Touchable>
-  );
-}
-
-/** Pages through the day's outfits by swipe or by arrow. Only the current page and its neighbors are mounted. */
+/**
+ * Pages through the day's outfits by swipe or by arrow. Only the current page and its neighbors are mounted.
+ * `children` lie above the pages.
+ */
 export function OutfitPager({
   outfits,
   currentIndex,
   renderOutfit,
   onSelect,
+  children,
 }: OutfitPagerProps): ReactElement {
   const styles = useStyles();
   const [pageWidth, setPageWidth] = useState(0);
@@ -91,13 +80,33 @@ export function OutfitPager({
       >
         <Animated.View style={[styles.track, { width: pageWidth * outfits.length }, trackStyle]}>
           {outfits.map((outfit, index) => (
-            <View key={outfit.id} aria-hidden={index !== currentIndex} style={styles.page}>
+            <View
+              key={outfit.id}
+              collapsable={false}
+              aria-hidden={index !== currentIndex}
+              style={styles.page}
+            >
               {Math.abs(index - currentIndex) <= 1 && renderOutfit(outfit)}
             </View>
           ))}
         </Animated.View>
-        {currentIndex > 0 && <PagerArrow isPrevious onPress={() => void moveByPages(-1)} />}
-        {currentIndex < lastIndex && <PagerArrow onPress={() => void moveByPages(1)} />}
+        {currentIndex > 0 && (
+          <TileButton
+            icon={ChevronLeft}
+            label="Previous outfit"
+            position={styles.previousArrow}
+            onPress={() => moveByPages(-1)}
+          />
+        )}
+        {currentIndex < lastIndex && (
+          <TileButton
+            icon={ChevronRight}
+            label="Next outfit"
+            position={styles.nextArrow}
+            onPress={() => moveByPages(1)}
+          />
+        )}
+        {children}
         {lastIndex > 0 && (
           <AppText
             variant="captionStrong"
@@ -122,16 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   track: { position: 'absolute', top: 0, bottom: 0, left: 0, flexDirection: 'row' },
   page: { flex: 1 },
-  arrow: {
-    position: 'absolute',
-    top: '56%',
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  previousArrow: { left: 0 },
-  nextArrow: { right: 0 },
-  arrowCircle: { padding: 6, borderRadius: RADIUS.pill, backgroundColor: colors.background },
+  previousArrow: { top: ARROW_TOP, left: 0 },
+  nextArrow: { top: ARROW_TOP, right: 0 },
   counter: { position: 'absolute', left: SPACING.md, bottom: SPACING.sm },
 }));

@@ -24,14 +24,14 @@ const PLAN_WARNINGS: Record<PlanWarning, string> = {
 
 function StorageError(): ReactElement {
   const app = useApp();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   return (
     <EmptyState
       icon={CircleAlert}
       title="Couldn't save today's outfit"
       message="Check that your phone has free space, then try again."
     >
-      <Button label="Try again" onPress={() => void runSaveAction(prepareDailyOutfits(app))} />
+      <Button label="Retry" onPress={() => void runSave(prepareDailyOutfits(app))} />
     </EmptyState>
   );
 }

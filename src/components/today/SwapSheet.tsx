@@ -9,13 +9,13 @@ import { ItemPickerSheet } from '../closet/ItemPickerSheet';
 
 export function SwapSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const app = useApp();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const { suitableItems, otherItems } = getSwapOptions(app, item.id);
   const options = [...suitableItems, ...otherItems];
 
   const pickReplacement = (replacement: Item): void => {
     onClose();
-    void runSaveAction(swapItem(app, item.id, replacement.id));
+    void runSave(swapItem(app, item.id, replacement.id));
   };
 
   return (

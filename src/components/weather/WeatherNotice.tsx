@@ -23,7 +23,7 @@ const SEASON_ONLY_MESSAGE = 'Outfits go by the season for now.';
 export function CityPrompt({ hasForecast }: { hasForecast: boolean }): ReactElement {
   const app = useApp();
   const navigation = useNavigation();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const permission = useWeatherState((state) => state.locationPermission);
   const cause = permission === 'granted' ? "Togs can't find your location." : 'Location is off.';
   return (
@@ -47,7 +47,7 @@ export function CityPrompt({ hasForecast }: { hasForecast: boolean }): ReactElem
         {permission === 'blocked' ? (
           <TextLink label="Open settings" onPress={() => void Linking.openSettings()} />
         ) : (
-          <TextLink label="Use my location" onPress={() => void runSaveAction(switchToDeviceLocation(app))} />
+          <TextLink label="Use my location" onPress={() => void runSave(switchToDeviceLocation(app))} />
         )}
       </View>
     </Card>
@@ -74,7 +74,7 @@ export function NoForecastBanner({ previousCityName }: { previousCityName?: stri
       tone="neutral"
       title="Couldn't get the weather."
       message={message}
-      action={{ label: isRefreshing ? 'Trying…' : 'Try again', onPress: () => void refreshWeather(app) }}
+      action={{ label: isRefreshing ? 'Retrying…' : 'Retry', onPress: () => void refreshWeather(app) }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { retryAnalysis } from '../../stores/analysisQueue';
 import type { Item } from '../../types/item';
 import { Banner } from '../common/Banner';
 
-export function AnalysisBanner({ item }: { item: Item }): ReactElement | null {
+export function ItemStatusBanner({ item }: { item: Item }): ReactElement | null {
   const app = useApp();
   const runSave = useSaveAction();
   const isOnline = useSession((session) => session.isOnline);

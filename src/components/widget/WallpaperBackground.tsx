@@ -5,9 +5,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS, SPACING } from '../../styles/metrics';
 
 /** Centers `children` on a gradient that stands for the user's wallpaper, the same in both themes. */
-export function WallpaperStage({ children }: PropsWithChildren): ReactElement {
+export function WallpaperBackground({ children }: PropsWithChildren): ReactElement {
   return (
-    <View style={styles.stage}>
+    <View style={styles.container}>
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>
@@ -25,7 +25,7 @@ export function WallpaperStage({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  container: {
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xxl,

@@ -3,10 +3,10 @@ import { useApp } from './useApp';
 import { usePhotoPicker } from './usePhotoPicker';
 
 /** Returns a function that reopens the camera after each photo until the user cancels, and adds each as a draft. */
-export function useKeepShooting(): () => Promise<void> {
+export function useContinuousCapture(): () => Promise<void> {
   const app = useApp();
   const picker = usePhotoPicker();
-  return async function keepShooting() {
+  return async function capturePhotos() {
     let photos = await picker.pickFromCamera();
     while (photos.length > 0) {
       void addDrafts(app, photos);

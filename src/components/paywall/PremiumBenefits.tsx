@@ -3,14 +3,13 @@ import Moon from 'lucide-react-native/icons/moon';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FREE_DAILY_SUGGESTION_LIMIT, FREE_ITEM_LIMIT } from '../../domain/limits';
-import { RADIUS, SPACING } from '../../styles/metrics';
-import { createThemedStyles } from '../../styles/theme';
+import { SPACING } from '../../styles/metrics';
 import type { PaywallReason } from '../../types/premium';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { IconBadge } from '../common/IconBadge';
 import { IllustrationFan } from '../common/IllustrationFan';
 
 const HEADLINES: Record<PaywallReason, { title: string; message: string }> = {
@@ -34,11 +33,10 @@ const BENEFITS = [
   { icon: Moon, label: 'Dark mode' },
 ];
 
-export function PremiumPitch({ reason }: { reason: PaywallReason }): ReactElement {
-  const styles = useStyles();
+export function PremiumBenefits({ reason }: { reason: PaywallReason }): ReactElement {
   const { title, message } = HEADLINES[reason];
   return (
-    <View style={styles.pitch}>
+    <View style={styles.container}>
       <IllustrationFan names={['denim-jacket', 'blue-dress', 'brown-boots']} />
       <AppText role="heading" variant="title" isCentered>
         {title}
@@ -49,9 +47,7 @@ export function PremiumPitch({ reason }: { reason: PaywallReason }): ReactElemen
       <View style={styles.benefits}>
         {BENEFITS.map(({ icon, label }) => (
           <View key={label} style={styles.benefit}>
-            <View style={styles.iconCircle}>
-              <Icon icon={icon} size={18} />
-            </View>
+            <IconBadge icon={icon} />
             <AppText style={styles.benefitLabel}>{label}</AppText>
           </View>
         ))}
@@ -60,10 +56,9 @@ export function PremiumPitch({ reason }: { reason: PaywallReason }): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  pitch: { flexGrow: 1, justifyContent: 'center' },
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center' },
   benefits: { gap: SPACING.sm + 2, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg + SPACING.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  iconCircle: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.accentSubtle },
   benefitLabel: { flex: 1 },
-}));
+});

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { TransferOptions } from '../../storage/archive/transferLoop';
+import type { TransferOptions } from '../storage/archive/transferLoop';
 
 interface Transfer {
   /** From 0 to 1, or null when no transfer is running. */
