@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -20,7 +19,6 @@ import { ExpandingAddButton } from '../components/common/ExpandingAddButton';
 import { Grid } from '../components/common/Grid';
 import { TabHeader } from '../components/common/Headers';
 import { IconButton } from '../components/common/IconButton';
-import { useBackButton } from '../components/common/OverlayHost';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
 import { EMPTY_FILTER, toggleValue } from '../domain/closetFilter';
@@ -45,7 +43,6 @@ export function ClosetScreen(): ReactElement {
   } = useClosetView();
   const { takePhoto, choosePhotos, resumeDrafts, checkItemLimit } = useAddItem();
   const openItem = useOpenItem();
-  const isFocused = useIsFocused();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
@@ -63,7 +60,6 @@ export function ClosetScreen(): ReactElement {
     changeFilter(EMPTY_FILTER);
     setCategory(null);
   };
-  useBackButton(isSelecting && isFocused, clearSelection);
 
   const header = isSelecting ? (
     <TabHeader title={`${selectedItems.length} selected`}>

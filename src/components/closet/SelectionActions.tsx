@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +13,7 @@ import { updateItems } from '../../stores/itemActions';
 import { SPACING } from '../../styles/metrics';
 import type { Item } from '../../types/item';
 import { Button } from '../common/Button';
+import { useBackButton } from '../common/OverlayHost';
 
 interface SelectionActionsProps {
   selectedItems: readonly Item[];
@@ -22,6 +24,7 @@ export function SelectionActions({ selectedItems, onDone }: SelectionActionsProp
   const app = useApp();
   const runSave = useSaveAction();
   const deleteItems = useDeleteItems();
+  useBackButton(useIsFocused(), onDone);
   const itemIds = selectedItems.map((item) => item.id);
   const areInLaundry = selectedItems.every((item) => item.isInLaundry);
   const areArchived = selectedItems.every((item) => item.isArchived);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/metrics';
@@ -20,8 +20,7 @@ interface GridProps<Entry> extends ForwardedProps<Entry> {
 
 const CELL_PADDING = SPACING.xs;
 
-/** A virtualized grid with even gaps, aligned to its parent's edges. */
-export function Grid<Entry extends { id: string }>({
+function GridList<Entry extends { id: string }>({
   entries,
   columnCount,
   renderEntry,
@@ -50,6 +49,15 @@ export function Grid<Entry extends { id: string }>({
       />
     </View>
   );
+}
+
+/**
+ * A virtualized grid with even gaps, aligned to its parent's edges.
+ * It updates at low priority, so a keystroke or chip shows at once instead of waiting for the tiles.
+ */
+export function Grid<Entry extends { id: string }>(props: GridProps<Entry>): ReactElement {
+  const deferredProps = useDeferredValue(props);
+  return useMemo(() => <GridList {...deferredProps} />, [deferredProps]);
 }
 
 const styles = StyleSheet.create({

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   chart: { transform: [{ rotate: '-90deg' }] },
   legend: { flexGrow: 1, maxWidth: '100%', gap: SPACING.xs },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  legendLabel: { flexGrow: 1 },
+  legendLabel: { marginRight: 'auto' },
 });

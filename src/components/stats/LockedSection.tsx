@@ -18,8 +18,8 @@ export function LockedSection({ children }: PropsWithChildren): ReactElement {
   const blurTarget = useRef<View>(null);
   return (
     <View style={styles.section}>
-      <BlurTargetView ref={blurTarget} aria-hidden style={styles.content}>
-        {children}
+      <BlurTargetView ref={blurTarget} style={styles.content}>
+        <View aria-hidden>{children}</View>
       </BlurTargetView>
       <BlurView
         blurTarget={blurTarget}
