@@ -19,6 +19,7 @@ import { formatCount } from '../domain/text';
 import { useAnalysis } from '../hooks/useAnalysisStatus';
 import { useApp, useData, useIsPremium } from '../hooks/useApp';
 import { useContinuousCapture } from '../hooks/useContinuousCapture';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { PHOTO_FAILED_MESSAGE, usePhotoPicker } from '../hooks/usePhotoPicker';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { useSaveDrafts } from '../hooks/useSaveDrafts';
@@ -26,8 +27,6 @@ import { addDrafts, clearFailedImports, discardDrafts } from '../stores/draftAct
 import { SPACING } from '../styles/metrics';
 import type { Item } from '../types/item';
 import type { StackScreenProps } from '../types/navigation';
-
-const COLUMN_COUNT = 3;
 
 function getSaveLabel(photoCount: number, remainingItemCount: number): string {
   if (remainingItemCount === 0) return 'Upgrade to save';
@@ -41,6 +40,7 @@ export function BulkAddScreen({ navigation }: StackScreenProps<'BulkAdd'>): Reac
   const confirm = useConfirm();
   const runSave = useSaveAction();
   const saveDrafts = useSaveDrafts();
+  const columnCount = useIsLargeText() ? 2 : 3;
   const picker = usePhotoPicker();
   const capturePhotos = useContinuousCapture();
   const drafts = [...useData((data) => data.drafts).values()].sort((first, second) =>
@@ -127,7 +127,7 @@ export function BulkAddScreen({ navigation }: StackScreenProps<'BulkAdd'>): Reac
     >
       <Grid<Item | { id: string }>
         entries={[...drafts, ...placeholders]}
-        columnCount={COLUMN_COUNT}
+        columnCount={columnCount}
         ListHeaderComponent={
           <BatchStatus
             photoCount={photoCount}

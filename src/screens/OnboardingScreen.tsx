@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useBackButton } from '../components/common/OverlayHost';
 import { LocationSlide, NotificationSlide, WelcomeSlide } from '../components/onboarding/OnboardingSlides';
+import { useBackButton } from '../hooks/useBackButton';
 import { useSaveSettings } from '../hooks/useSaveSettings';
 
 export function OnboardingScreen(): ReactElement {

@@ -101,7 +101,7 @@ export function OutfitCanvasScreen({ route }: StackScreenProps<'OutfitCanvas'>):
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen isScrollable={items.length === 0} header={header} footer={footer}>
       {items.length === 0 ? (
         <EmptyState
           illustrations={['striped-shirt', 'dark-jeans', 'white-sneakers']}
@@ -121,7 +121,7 @@ export function OutfitCanvasScreen({ route }: StackScreenProps<'OutfitCanvas'>):
             {selectedItem ? (
               <CanvasToolbar item={selectedItem} placements={placements} onChange={changePlacements} />
             ) : (
-              <AppText color="textSecondary" isCentered style={styles.hint}>
+              <AppText color="textSecondary" isCentered maxFontSizeMultiplier={1.4} style={styles.hint}>
                 {canSave
                   ? 'Drag an item to move it. Tap it, then pinch or twist to resize and rotate.'
                   : 'Add one more item to save this outfit.'}
@@ -154,6 +154,6 @@ const styles = StyleSheet.create({
   // Reserves the toolbar's height, so the board keeps its size when an item is selected.
   tools: { minHeight: 160 },
   hint: { padding: SPACING.xl },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 });

@@ -38,7 +38,11 @@ export function ItemPickerSheet({
   return (
     <Sheet title={title} footer={footer} onClose={onClose} isFullHeight>
       <View style={styles.controls}>
-        {message ? <AppText color="textSecondary">{message}</AppText> : null}
+        {message ? (
+          <AppText color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {message}
+          </AppText>
+        ) : null}
         {hasSeveralCategories && (
           <CategoryChips items={items} selectedCategory={category} onSelect={setCategory} />
         )}

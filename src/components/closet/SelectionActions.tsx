@@ -7,13 +7,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useApp } from '../../hooks/useApp';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useDeleteItems } from '../../hooks/useDeleteItems';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { updateItems } from '../../stores/itemActions';
 import { SPACING } from '../../styles/metrics';
 import type { Item } from '../../types/item';
 import { Button } from '../common/Button';
-import { useBackButton } from '../common/OverlayHost';
 
 interface SelectionActionsProps {
   selectedItems: readonly Item[];

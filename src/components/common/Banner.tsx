@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -19,20 +20,23 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'accent', action }: BannerProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View
       style={[styles.banner, { backgroundColor: tone === 'accent' ? colors.accentSubtle : colors.surface }]}
     >
       <Icon icon={icon} />
-      <AppText role="alert" style={[styles.text, styles.message]}>
-        {title ? (
-          <AppText variant="bodyStrong" style={styles.text}>
-            {message ? `${title} ` : title}
-          </AppText>
-        ) : null}
-        {message}
-      </AppText>
-      {action && <TextLink variant="captionStrong" {...action} />}
+      <View style={[styles.content, isLargeText && styles.stackedContent]}>
+        <AppText role="alert" style={[styles.text, styles.message, !isLargeText && styles.inlineMessage]}>
+          {title ? (
+            <AppText variant="bodyStrong" style={styles.text}>
+              {message ? `${title} ` : title}
+            </AppText>
+          ) : null}
+          {message}
+        </AppText>
+        {action && <TextLink variant="captionStrong" {...action} />}
+      </View>
     </View>
   );
 }
@@ -47,5 +51,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   text: { fontSize: 14, lineHeight: 19 },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm + 2 },
+  stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
+  message: { paddingVertical: SPACING.sm },
+  inlineMessage: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorToken } from '../../styles/colors';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
 import { AppText } from './AppText';
 import { ColorSwatch } from './ColorSwatch';
@@ -40,6 +40,7 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const colors = useColors();
+  const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const { background, content } = APPEARANCES[isSelected ? role : 'unselected'];
   return (
     <Touchable
@@ -47,7 +48,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View style={[styles.pill, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} size={16} color={content} />}
@@ -66,7 +67,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: 3 },
   pill: {
     minHeight: 38,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 
+import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenBlur } from '../../hooks/useScreenBlur';
 import {
   BUTTON_HEIGHT,
@@ -16,7 +17,6 @@ import {
 import { createThemedStyles } from '../../styles/theme';
 import { Button } from './Button';
 import { FloatingButton } from './FloatingButton';
-import { useBackButton } from './OverlayHost';
 
 interface ExpandingAddButtonProps {
   choices: { label: string; icon: LucideIcon; onPress: () => void }[];

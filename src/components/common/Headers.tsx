@@ -34,7 +34,7 @@ export function StackHeader({ title, isModal, children }: StackHeaderProps): Rea
       <IconButton icon={isModal ? X : ArrowLeft} label={isModal ? 'Close' : 'Back'} onPress={closeScreen} />
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="heading" isCentered numberOfLines={1}>
+          <AppText role="heading" variant="heading" isCentered numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
         ) : null}

@@ -9,7 +9,9 @@ import {
   type ReactElement,
   type SetStateAction,
 } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { useBackButton } from '../../hooks/useBackButton';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
@@ -29,18 +31,6 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       </PortalProvider>
     </OverlayCountContext>
   );
-}
-
-/** While `isActive`, Android's back button calls `onBack` in place of navigating. */
-export function useBackButton(isActive: boolean, onBack: () => void): void {
-  useEffect(() => {
-    if (!isActive) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive, onBack]);
 }
 
 /** Registers the calling component as an open overlay for as long as it is mounted. */

@@ -31,6 +31,7 @@ export function Screen({ header, footer, isScrollable, isTab, children }: Screen
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={SPACING.xxl}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >

@@ -35,6 +35,7 @@ export function SegmentedControl<Value>({
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 isCentered
+                maxFontSizeMultiplier={1.5}
               >
                 {label}
               </AppText>
@@ -49,6 +50,6 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.tile, backgroundColor: colors.surface },
   target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.small },
+  segment: { flexGrow: 1, overflow: 'hidden', justifyContent: 'center', borderRadius: RADIUS.small },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));

@@ -26,13 +26,15 @@ export function WelcomeSlide({ onNext }: Pick<SlideNavigation, 'onNext'>): React
       artwork={<ClosetArtwork />}
       title="Your whole wardrobe, one photo at a time"
       message="Photograph your clothes. Togs cuts them out, tags them and puts outfits together."
+      notice={
+        <Banner
+          icon={Gift}
+          tone="neutral"
+          title={`Free for ${FREE_ITEM_LIMIT} items,`}
+          message={`with a daily outfit and ${FREE_DAILY_SUGGESTION_LIMIT} more suggestions a day. No account.`}
+        />
+      }
     >
-      <Banner
-        icon={Gift}
-        tone="neutral"
-        title={`Free for ${FREE_ITEM_LIMIT} items,`}
-        message={`with a daily outfit and ${FREE_DAILY_SUGGESTION_LIMIT} more suggestions a day. No account.`}
-      />
       <Button label="Get started" onPress={onNext} />
     </Slide>
   );

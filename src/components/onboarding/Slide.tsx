@@ -19,6 +19,8 @@ interface SlideProps extends PropsWithChildren {
   artwork: ReactNode;
   title: string;
   message: string;
+  /** Follows the message, and scrolls with it. */
+  notice?: ReactNode;
   onBack?: () => void;
   onSkip?: () => void;
 }
@@ -29,6 +31,7 @@ export function Slide({
   artwork,
   title,
   message,
+  notice,
   onBack,
   onSkip,
   children,
@@ -52,6 +55,7 @@ export function Slide({
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
+        {notice}
         <PageDots pageIndex={index} pageCount={SLIDE_COUNT} />
       </Animated.View>
     </Screen>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OCCASION_LABELS } from '../../data/labels';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOutfitItems } from '../../hooks/useOutfitItems';
 import { SPACING } from '../../styles/metrics';
 import type { Outfit } from '../../types/outfit';
@@ -17,6 +18,7 @@ interface OutfitCardProps {
 /** A saved outfit with its name and occasion. It fills its parent's width. */
 export function OutfitCard({ outfit, onPress }: OutfitCardProps): ReactElement {
   const items = useOutfitItems(outfit.itemIds);
+  const isLargeText = useIsLargeText();
   const occasionLabel = OCCASION_LABELS[outfit.occasion];
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function OutfitCard({ outfit, onPress }: OutfitCardProps): ReactElement {
       style={styles.card}
     >
       <FlatLay items={items} placements={outfit.placements} style={styles.flatLay} />
-      <AppText variant="bodyStrong" numberOfLines={1}>
+      <AppText variant="bodyStrong" numberOfLines={isLargeText ? 3 : 1}>
         {outfit.name}
       </AppText>
       <AppText variant="caption" color="textSecondary">

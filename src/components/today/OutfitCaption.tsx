@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApp } from '../../hooks/useApp';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { playSuccessHaptic } from '../../services/haptics';
-import { saveSuggestedOutfit, unsaveSuggestedOutfit } from '../../stores/suggestionActions';
+import { deleteOutfit } from '../../stores/outfitActions';
+import { saveSuggestedOutfit } from '../../stores/suggestionActions';
 import { BUTTON_HEIGHT, SPACING } from '../../styles/metrics';
 import type { Outfit } from '../../types/outfit';
 import { AppText } from '../common/AppText';
@@ -21,6 +23,7 @@ export function OutfitCaption({ outfit, isPlanned }: { outfit: Outfit; isPlanned
   const navigation = useNavigation();
   const showToast = useToast();
   const runSave = useSaveAction();
+  const isLargeText = useIsLargeText();
   const description = isPlanned ? outfit.name : (outfit.reason ?? outfit.name);
   useAnnouncement(useIsFocused() ? description : null);
 
@@ -29,14 +32,14 @@ export function OutfitCaption({ outfit, isPlanned }: { outfit: Outfit; isPlanned
     playSuccessHaptic();
     showToast('Saved to Outfits.', {
       label: 'Undo',
-      onPress: () => void runSave(unsaveSuggestedOutfit(app, outfit.id)),
+      onPress: () => void runSave(deleteOutfit(app, outfit.id)),
     });
   };
   const openOutfit = (): void => navigation.navigate('OutfitDetail', { outfitId: outfit.id });
 
   return (
     <View style={styles.row}>
-      <View style={styles.description}>
+      <View style={[styles.description, isLargeText && styles.fullWidth]}>
         {isPlanned && (
           <AppText variant="captionStrong" color="textSecondary">
             Planned for today
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: '100%' },
   reason: { fontSize: 14, lineHeight: 19 },
   button: { paddingHorizontal: SPACING.md },
 });

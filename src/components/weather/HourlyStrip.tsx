@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatClockTime, formatHour } from '../../domain/dates';
 import { CONDITION_LABELS, formatTemperature, type WeatherOutlook } from '../../domain/weather';
@@ -11,10 +11,12 @@ import { WeatherSymbol } from './WeatherSymbol';
 
 /** Lower probabilities would clutter the strip without changing what anyone wears. */
 const MIN_VISIBLE_PRECIP_PROB = 30;
+const COLUMN_WIDTH = 50;
 
 function HourColumn({ hour, isCurrent }: { hour: HourlyForecast; isCurrent: boolean }): ReactElement {
   const { uses24HourClock } = useApp().services.locale;
   const unit = useData((data) => data.settings.unit);
+  const minWidth = COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, 1.6);
   const temperature = formatTemperature(hour.tempC, unit);
   const probability = hour.precipProb >= MIN_VISIBLE_PRECIP_PROB ? `${Math.round(hour.precipProb)}%` : null;
   const accessibilityLabel = [
@@ -27,7 +29,7 @@ function HourColumn({ hour, isCurrent }: { hour: HourlyForecast; isCurrent: bool
     .join(', ');
 
   return (
-    <View accessible role="listitem" aria-label={accessibilityLabel} style={styles.column}>
+    <View accessible role="listitem" aria-label={accessibilityLabel} style={[styles.column, { minWidth }]}>
       <AppText
         variant={isCurrent ? 'captionStrong' : 'caption'}
         color={isCurrent ? 'textPrimary' : 'textSecondary'}
@@ -71,6 +73,6 @@ export function HourlyStrip({ outlook }: { outlook: WeatherOutlook }): ReactElem
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   content: { paddingHorizontal: SPACING.sm },
-  column: { minWidth: 50, alignItems: 'center', gap: 1, paddingHorizontal: SPACING.xs },
+  column: { alignItems: 'center', gap: 1, paddingHorizontal: SPACING.xs },
   probability: { marginTop: -3 },
 });
