@@ -62,3 +62,10 @@ it('finds no change in a backup that was already merged', () => {
 
   expect(hasImportChanges(getImportPreview(buildData(records), buildBackup(records), images))).toBe(false);
 });
+
+it('clears an imported reason that names an item which the phone has edited since', () => {
+  const data = buildData({ items: [{ ...items[0], type: 'blouse' }, items[1]] });
+  const backup = buildBackup({ items, outfits: [{ ...outfit, reason: 'Black shirt with black jeans.' }] });
+
+  expect(mergeBackup(data, backup).outfits.get('outfit').reason).toBeNull();
+});

@@ -5,6 +5,7 @@ import type { Outfit } from '../types/outfit';
 import type { StoredData } from '../types/storedData';
 import { getImagePaths } from './garments';
 import { repairReferences } from './maintenance';
+import { clearOutdatedReasons } from './suggestion/reasons';
 
 type MergeRecord<Value> = (local: Value, imported: Value) => Value;
 
@@ -45,10 +46,11 @@ export function mergeBackup(data: StoredData, backup: Backup): StoredData {
   const items = mergeCollection(data.items, backup.items);
   // A backup has dangling references when a record was in quarantine during the export.
   const imported = repairReferences({ ...backup, items, drafts: new Map() }, () => false);
+  const importedOutfits = clearOutdatedReasons(imported.outfits, backup.items, items);
   return {
     ...data,
     items,
-    outfits: mergeCollection(data.outfits, imported.outfits, mergeOutfit),
+    outfits: mergeCollection(data.outfits, importedOutfits, mergeOutfit),
     wearRecords: mergeCollection(data.wearRecords, imported.wearRecords, mergeWearRecord),
     plannedOutfits: mergeCollection(data.plannedOutfits, imported.plannedOutfits),
     dailySuggestions: mergeCollection(data.dailySuggestions, imported.dailySuggestions),

@@ -1,17 +1,12 @@
-import type { LocalDate } from '../types/calendar';
 import type { Collections } from '../types/storedData';
-import { addDays } from './dates';
 import { removeItems, removeOutfits } from './deletion';
 import { getImagePaths } from './garments';
 import { removeRecords } from './records';
 
-/** Suggestions stay this long, so that new ones can differ from them. */
-export const SUGGESTION_RETENTION_DAYS = 60;
-
 /** Whether a record exists but cannot be read. It may become readable, so references to it are valid. */
 type IsQuarantined = (name: 'items' | 'outfits', id: string) => boolean;
 
-function getReferencedOutfitIds({ plannedOutfits, dailySuggestions }: Collections): string[] {
+export function getReferencedOutfitIds({ plannedOutfits, dailySuggestions }: Collections): string[] {
   return [
     ...[...plannedOutfits.values()].map((plan) => plan.outfitId),
     ...[...dailySuggestions.values()].flatMap(({ outfitId, shownOutfitIds }) => [
@@ -39,25 +34,6 @@ export function repairReferences<Data extends Collections>(data: Data, isQuarant
   if (missingOutfitIds.length > 0) repaired = { ...repaired, ...removeOutfits(repaired, missingOutfitIds) };
 
   return repaired;
-}
-
-/** Removes expired daily suggestions, and expired unsaved outfits that no plan or suggestion refers to. */
-export function pruneSuggestions<Data extends Collections>(data: Data, today: LocalDate): Data {
-  const oldestKeptDate = addDays(today, -SUGGESTION_RETENTION_DAYS);
-  let pruned = data;
-
-  const expiredDates = [...data.dailySuggestions.keys()].filter((date) => date < oldestKeptDate);
-  if (expiredDates.length > 0) {
-    pruned = { ...pruned, dailySuggestions: removeRecords(data.dailySuggestions, expiredDates) };
-  }
-
-  const referencedIds = new Set(getReferencedOutfitIds(pruned));
-  const expiredIds = [...data.outfits.values()]
-    .filter((outfit) => !outfit.saved && outfit.createdAt < oldestKeptDate && !referencedIds.has(outfit.id))
-    .map((outfit) => outfit.id);
-  if (expiredIds.length > 0) pruned = { ...pruned, outfits: removeRecords(data.outfits, expiredIds) };
-
-  return pruned;
 }
 
 export function getReferencedImagePaths({

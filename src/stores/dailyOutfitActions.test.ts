@@ -6,8 +6,11 @@ import {
 } from '../../dev/testing/dailyOutfit';
 import { buildOutfit, buildSnapshot, TEST_TODAY, TEST_TOMORROW } from '../../dev/testing/records';
 import { createTestApp } from '../../dev/testing/testApp';
+import { arrangeFlatLay } from '../domain/flatLay';
 import { prepareDailyOutfits, startDailyOutfit, WEATHER_TIMEOUT_MS } from './dailyOutfitActions';
 import { deleteItems, updateItems } from './itemActions';
+import { saveItemChanges } from './itemEditActions';
+import { deleteOutfit, planOutfit, saveCanvasOutfit, updateOutfitDetails } from './outfitActions';
 import { regenerateOutfit, saveSuggestedOutfit, swapItem } from './suggestionActions';
 import { markOutfitWorn } from './wearActions';
 
@@ -100,6 +103,65 @@ describe('prepareDailyOutfits', () => {
     expect(requireDailyOutfit(app).itemIds).toContain('coat');
   });
 
+  it('keeps a swapped-in item in the copy of a saved outfit', async () => {
+    const app = await createDressedApp([...CLOSET, 'shorts']);
+    await swapItem(app, 'jeans', 'shorts');
+    await saveSuggestedOutfit(app, requireDailyOutfit(app).id);
+    await changeWeather(app, { tempC: 0 });
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).itemIds).toEqual(expect.arrayContaining(['shorts', 'coat']));
+  });
+
+  it("keeps an item that the user adds to today's outfit on the canvas", async () => {
+    const app = await createDressedApp([...CLOSET, 'shorts'], {
+      weatherSnapshot: buildSnapshot({ tempC: 0 }),
+    });
+    const { id, name, occasion } = requireDailyOutfit(app);
+    const placements = arrangeFlatLay(buildItemsOfTypes(['sweater', 'shorts', 'sneakers', 'coat']));
+    await saveCanvasOutfit(app, id, placements, { name, occasion });
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).id).toBe(id);
+  });
+
+  it("keeps today's outfit when the user files it under another occasion", async () => {
+    const app = await createDressedApp(CLOSET);
+    const { id, name } = requireDailyOutfit(app);
+    await saveSuggestedOutfit(app, id);
+    await updateOutfitDetails(app, id, { name, occasion: 'party' });
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).id).toBe(id);
+  });
+
+  it("keeps a regenerated outfit with yesterday's top when there is no forecast", async () => {
+    const app = await createDressedApp(['shirt', 'sweater', 'jeans', 'boots'], {
+      weatherSnapshot: undefined,
+      wearRecords: [{ date: '2027-01-11', outfits: [{ outfitId: null, itemIds: ['shirt', 'jeans'] }] }],
+    });
+    await regenerateOutfit(app);
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).itemIds).toContain('shirt');
+  });
+
+  it('changes nothing when it runs again without a forecast, after the only fresh top was worn', async () => {
+    const app = await createDressedApp(['shirt', 'sweater', 'jeans', 'boots'], {
+      weatherSnapshot: undefined,
+      wearRecords: [
+        { date: '2027-01-11', outfits: [{ outfitId: null, itemIds: ['shirt', 'jeans'] }] },
+        { date: TEST_TODAY, outfits: [{ outfitId: null, itemIds: ['sweater', 'jeans', 'boots'] }] },
+      ],
+    });
+    const outfit = requireDailyOutfit(app);
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app)).toBe(outfit);
+  });
+
+  it('replaces an outfit that was chosen with an expired forecast when the weather arrives', async () => {
+    const weatherSnapshot = buildSnapshot({ fetchedAt: '2026-12-01T08:00:00.000Z' });
+    const app = await createDressedApp(CLOSET, { weatherSnapshot });
+    await changeWeather(app, { tempC: 22 });
+    expect(requireDailyOutfit(app).itemIds).not.toContain('sweater');
+  });
+
   it.each([
     ['deleted', (app) => deleteItems(app, ['jeans'])],
     ['in the laundry', (app) => updateItems(app, ['jeans'], { isInLaundry: true })],
@@ -130,6 +192,18 @@ describe('prepareDailyOutfits', () => {
     const { outfits } = app.data.getState();
     expect([outfits.has(saved.id), outfits.has(unsaved.id)]).toEqual([true, false]);
   });
+
+  it('keeps an unsaved outfit that both an expired and a recent suggestion refer to', async () => {
+    const app = await createDressedApp(CLOSET);
+    const { id } = requireDailyOutfit(app);
+    await saveSuggestedOutfit(app, id);
+    await planOutfit(app, '2027-01-20', id);
+    await changeWeather(app, {}, new Date(2027, 0, 20, 9));
+    await changeWeather(app, {}, new Date(2027, 0, 21, 9));
+    await deleteOutfit(app, id);
+    await changeWeather(app, {}, new Date(2027, 1, 15, 9));
+    expect(requireDailyOutfit(app, '2027-01-20').id).toBe(id);
+  });
 });
 
 describe('a planned outfit', () => {
@@ -149,6 +223,27 @@ describe('a planned outfit', () => {
     await regenerateOutfit(app);
     await prepareDailyOutfits(app);
     expect(readTodayOutfit(app).isPlanned).toBe(false);
+  });
+
+  it('returns to Today when it was shown before it was planned', async () => {
+    const app = await createDressedApp(CLOSET);
+    const { id } = requireDailyOutfit(app);
+    await saveSuggestedOutfit(app, id);
+    await regenerateOutfit(app);
+    await planOutfit(app, TEST_TODAY, id);
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).id).toBe(id);
+  });
+
+  it("stays today's outfit when it is deleted while planned for tomorrow", async () => {
+    const app = await createDressedApp(CLOSET);
+    const { id } = requireDailyOutfit(app);
+    await saveSuggestedOutfit(app, id);
+    await planOutfit(app, TEST_TOMORROW, id);
+    await prepareDailyOutfits(app);
+    await deleteOutfit(app, id);
+    await prepareDailyOutfits(app);
+    expect(requireDailyOutfit(app).id).toBe(id);
   });
 
   it('leaves tomorrow when the plan is removed', async () => {
@@ -197,7 +292,7 @@ describe('startDailyOutfit', () => {
 
   it('rewrites the reason when an item changes color', async () => {
     await jest.advanceTimersByTimeAsync(WEATHER_TIMEOUT_MS);
-    await updateItems(app, ['sweater'], { colors: ['#62653F'] });
+    await saveItemChanges(app, 'sweater', { fieldEdits: [{ colors: ['#62653F'] }], photoEdits: {} });
     await jest.advanceTimersByTimeAsync(0);
     expect(requireDailyOutfit(app).reason).toMatch(/^Olive sweater/);
   });

@@ -1,6 +1,4 @@
 import { addDays } from '../domain/dates';
-import { describeItem } from '../domain/garments';
-import { upsertRecords } from '../domain/records';
 import { getMorningTime } from '../domain/suggestion/conditions';
 import { getDailyOutfit, removeExpiredSuggestions, showOutfit } from '../domain/suggestion/dailyRecords';
 import type { LocalDate } from '../types/calendar';
@@ -8,7 +6,7 @@ import type { StoredData } from '../types/storedData';
 import type { AppContext } from './appContext';
 import { getToday } from './clockActions';
 import { applyPlan, discardOutdatedOutfit, getDailyOccasion, reviseTodayOutfit } from './dailyOutfitRevision';
-import { createOutfitRecord, getOutfitContext, selectOutfit } from './outfitSelection';
+import { createOutfitRecord, getOutfitContext, isSelectionCurrent, selectOutfit } from './outfitSelection';
 
 /** How long the first outfit waits for the first weather. */
 export const WEATHER_TIMEOUT_MS = 3000;
@@ -28,10 +26,9 @@ async function createMissingOutfit(app: AppContext, date: LocalDate, time: Date)
   const selection = await selectOutfit(app, context);
   if (!selection) return;
   await app.data.update((latest) => {
-    if (getDailyOutfit(latest, date) || !selection.items.every((item) => latest.items.has(item.id)))
-      return {};
-    // The record must name the snapshot that the outfit was chosen for, not one that arrived meanwhile.
-    const { weatherSnapshot } = data;
+    if (getDailyOutfit(latest, date) || !isSelectionCurrent(latest, selection)) return {};
+    // The record must name the snapshot that the outfit was chosen for, not an expired or a later one.
+    const weatherSnapshot = context.conditions.outlook && data.weatherSnapshot;
     return showOutfit({ ...latest, weatherSnapshot }, date, createOutfitRecord(app, selection, context));
   });
 }
@@ -50,18 +47,6 @@ export async function prepareDailyOutfits(app: AppContext): Promise<void> {
   await updateIfChanged(app, (data) => removeExpiredSuggestions(data, today));
 }
 
-/** Clears each unsaved outfit's reason that names an item by a color or type that it no longer has. */
-function clearOutdatedReasons(data: StoredData, previousItems: StoredData['items']): Partial<StoredData> {
-  const isRenamed = (itemId: string): boolean => {
-    const [item, previous] = [data.items.get(itemId), previousItems.get(itemId)];
-    return !!item && !!previous && item !== previous && describeItem(item) !== describeItem(previous);
-  };
-  const outdatedOutfits = [...data.outfits.values()]
-    .filter((outfit) => !outfit.saved && outfit.reason !== null && outfit.itemIds.some(isRenamed))
-    .map((outfit) => ({ ...outfit, reason: null }));
-  return outdatedOutfits.length > 0 ? { outfits: upsertRecords(data.outfits, outdatedOutfits) } : {};
-}
-
 const WATCHED_KEYS = ['items', 'settings', 'weatherSnapshot', 'plannedOutfits', 'wearRecords'] as const;
 
 /** Runs `prepareDailyOutfits` once the first weather has settled, and again after each relevant change. */
@@ -69,7 +54,6 @@ export function startDailyOutfit(app: AppContext): () => void {
   let hasWaitedForWeather = false;
   let isRunning = false;
   let isStale = true;
-  let describedItems = app.data.getState().items;
 
   async function runWhileStale(): Promise<void> {
     if (isRunning || !(hasWaitedForWeather || app.weather.getState().hasSettled)) return;
@@ -77,9 +61,6 @@ export function startDailyOutfit(app: AppContext): () => void {
     try {
       while (isStale) {
         isStale = false;
-        const previousItems = describedItems;
-        describedItems = app.data.getState().items;
-        await updateIfChanged(app, (data) => clearOutdatedReasons(data, previousItems));
         await prepareDailyOutfits(app);
       }
       app.suggestion.setState({ hasSaveFailed: false });

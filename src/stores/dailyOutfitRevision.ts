@@ -6,6 +6,7 @@ import {
   isOutfitEditable,
   isOutfitPlanned,
   showOutfit,
+  showPlannedOutfit,
   withdrawOutfit,
   type DailyRecords,
 } from '../domain/suggestion/dailyRecords';
@@ -14,6 +15,7 @@ import { reviseOutfit } from '../domain/suggestion/revision';
 import { getOutfitKey } from '../domain/suggestion/variety';
 import { buildReason } from '../domain/suggestion/wording';
 import { isOutfitWorn } from '../domain/wear';
+import { getWeatherOutlook } from '../domain/weather';
 import type { LocalDate } from '../types/calendar';
 import type { Occasion, Outfit } from '../types/outfit';
 import type { StoredData } from '../types/storedData';
@@ -31,10 +33,8 @@ export function getDailyOccasion({ items, settings }: StoredData): Occasion {
 export function applyPlan(data: StoredData, date: LocalDate): Changes {
   const plan = data.plannedOutfits.get(date);
   const outfit = plan && data.outfits.get(plan.outfitId);
-  const suggestion = data.dailySuggestions.get(date);
-  if (!outfit || suggestion?.shownOutfitIds.includes(outfit.id)) return {};
-  if (suggestion && isOutfitWorn(data.wearRecords.get(date), suggestion.outfitId)) return {};
-  return showOutfit(data, date, outfit);
+  if (!outfit || data.dailySuggestions.get(date)?.shownOutfitIds.includes(outfit.id)) return {};
+  return showPlannedOutfit(data, date, outfit);
 }
 
 /** Replaces the items of today's outfit that a change of closet or weather invalidated. */
@@ -47,7 +47,9 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   if (isOutfitWorn(data.wearRecords.get(today), outfit.id)) return {};
 
   const wasChosenInAdvance = !outfit.saved && toLocalDate(outfit.createdAt) < today;
-  const isProvisional = wasChosenInAdvance || (!outfit.saved && suggestion.weatherSnapshotId === null);
+  const hasForecastArrived =
+    suggestion.weatherSnapshotId === null && getWeatherOutlook(data.weatherSnapshot, now) !== null;
+  const isProvisional = wasChosenInAdvance || (!outfit.saved && hasForecastArrived);
   // A refresh during the night must not dress the day for the night's cold.
   const morning = getMorningTime(today, data.settings.notifyTime);
   const isNight = wasChosenInAdvance && now < morning;
@@ -66,7 +68,8 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   const isUnchanged = removedItems.length === 0 && items.length === currentItems.length;
   const revised = createOutfitRecord(app, { items, reason: buildReason(items, context.conditions) }, context);
   if (!isOutfitEditable(data, today, outfit)) {
-    return isUnchanged ? {} : showOutfit({ ...data, ...withdrawOutfit(data, today, outfit) }, today, revised);
+    if (isUnchanged) return {};
+    return showOutfit({ ...data, ...withdrawOutfit(data, today, outfit) }, today, revised, chosenItemIds);
   }
 
   const fetchedAt = data.weatherSnapshot?.fetchedAt;

@@ -1,6 +1,6 @@
 import { createTestApp, restartTestApp } from '../../dev/testing/testApp';
 import { FREE_ENTITLEMENT } from '../services/billingService';
-import { hasPremium, refreshEntitlement } from './entitlementActions';
+import { hasPremium, purchasePlan, refreshEntitlement } from './entitlementActions';
 
 it('keeps premium after an offline restart', async () => {
   const { services } = await createTestApp({ isPremium: true });
@@ -23,4 +23,15 @@ it('ends premium when the store reports a lapse', async () => {
   app.services.billing.entitlement = FREE_ENTITLEMENT;
   await refreshEntitlement(app);
   expect(hasPremium(app)).toBe(false);
+});
+
+it('ignores a check that started before a purchase and ends after it', async () => {
+  const app = await createTestApp();
+  let resolveCheck;
+  app.services.billing.getEntitlement = () => new Promise((resolve) => (resolveCheck = resolve));
+  const refresh = refreshEntitlement(app);
+  await purchasePlan(app, 'monthly');
+  resolveCheck(FREE_ENTITLEMENT);
+  await refresh;
+  expect(hasPremium(app)).toBe(true);
 });

@@ -1,21 +1,29 @@
 import { isPremiumActive } from '../domain/limits';
 import type { PurchaseResult } from '../services/billingService';
 import type { Entitlement } from '../types/premium';
+import type { StoredData } from '../types/storedData';
 import type { AppContext } from './appContext';
 
 export function hasPremium({ data, services }: AppContext): boolean {
   return isPremiumActive(data.getState().entitlement, services.getNow());
 }
 
-function cacheEntitlement({ data, services }: AppContext, entitlement: Entitlement): Promise<void> {
-  return data.update(() => ({
-    entitlement: { ...entitlement, lastCheckedAt: services.getNow().toISOString() },
-  }));
+function getEntitlementChanges({ services }: AppContext, entitlement: Entitlement): Partial<StoredData> {
+  return { entitlement: { ...entitlement, lastCheckedAt: services.getNow().toISOString() } };
+}
+
+function cacheEntitlement(app: AppContext, entitlement: Entitlement): Promise<void> {
+  return app.data.update(() => getEntitlementChanges(app, entitlement));
 }
 
 export async function refreshEntitlement(app: AppContext): Promise<void> {
+  const cached = app.data.getState().entitlement;
   try {
-    await cacheEntitlement(app, await app.services.billing.getEntitlement());
+    const entitlement = await app.services.billing.getEntitlement();
+    // A purchase that completed during the check is newer than its result.
+    await app.data.update((data) =>
+      data.entitlement === cached ? getEntitlementChanges(app, entitlement) : {},
+    );
   } catch {
     // The store is unreachable, so the cached entitlement stays in force until it expires.
   }

@@ -17,6 +17,15 @@ export function updateItems(
   }));
 }
 
+export function markLaundryClean(app: AppContext): Promise<void> {
+  const laundryItems = [...app.data.getState().items.values()].filter((item) => item.isInLaundry);
+  return updateItems(
+    app,
+    laundryItems.map((item) => item.id),
+    { isInLaundry: false },
+  );
+}
+
 /** Never rejects: a file that cannot be removed now is removed as an orphan at the next start. */
 export async function removeImageFiles(app: AppContext, fileNames: readonly string[]): Promise<void> {
   await Promise.allSettled(fileNames.map((fileName) => app.services.images.remove(fileName)));

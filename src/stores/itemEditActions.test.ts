@@ -1,6 +1,6 @@
 import { buildPhoto } from '../../dev/fakes/fakePhotoService';
 import { buildPendingItem, expectFilesToMatchRecords } from '../../dev/testing/items';
-import { buildItem } from '../../dev/testing/records';
+import { buildItem, buildOutfit } from '../../dev/testing/records';
 import { createTestApp } from '../../dev/testing/testApp';
 import { findItemOrDraft } from '../domain/drafts';
 import { analyzeItem } from './analyzeItem';
@@ -9,6 +9,17 @@ import { saveItemChanges } from './itemEditActions';
 const coat = buildItem('a', 'coat');
 const getItem = (app) => findItemOrDraft(app.data.getState(), 'a');
 const savePhotoEdits = (app, photoEdits) => saveItemChanges(app, 'a', { fieldEdits: [], photoEdits });
+
+it.each([
+  ['color', { colors: ['#62653F'] }, null],
+  ['price', { price: 120 }, 'Black coat with black jeans.'],
+])("leaves a saved outfit only a true reason after an item's %s changes", async (_, edit, expectedReason) => {
+  const outfit = buildOutfit('outfit', ['a', 'b'], { reason: 'Black coat with black jeans.' });
+  const app = await createTestApp({ items: [coat, buildItem('b', 'jeans')], outfits: [outfit] });
+  await saveItemChanges(app, 'a', { fieldEdits: [edit], photoEdits: {} });
+
+  expect(app.data.getState().outfits.get('outfit').reason).toBe(expectedReason);
+});
 
 it('writes no image for field edits', async () => {
   const app = await createTestApp({ items: [coat] });

@@ -1,8 +1,7 @@
-import { getReferencedImagePaths, pruneSuggestions, repairReferences } from '../domain/maintenance';
+import { getReferencedImagePaths, repairReferences } from '../domain/maintenance';
 import type { LoadResult } from '../storage/repository';
 import { getRecordName, getStorageKey } from '../storage/rows';
 import type { AppContext } from './appContext';
-import { getToday } from './clockActions';
 import { removeImageFiles } from './itemActions';
 
 const runningLoads = new WeakMap<AppContext, Promise<void>>();
@@ -28,10 +27,7 @@ async function runMaintenance(app: AppContext, result: LoadResult): Promise<void
   // Orphans go first, because that frees space for the writes below on a full disk.
   if (canIdentifyOrphans(result)) await removeOrphanImages(app);
   await app.data.update((data) =>
-    pruneSuggestions(
-      repairReferences(data, (name, id) => result.quarantinedKeys.has(getStorageKey(name, id))),
-      getToday(app),
-    ),
+    repairReferences(data, (name, id) => result.quarantinedKeys.has(getStorageKey(name, id))),
   );
 }
 

@@ -1,8 +1,10 @@
 import { removeOutfits } from '../domain/deletion';
 import { getRecords, removeRecords, upsertRecords } from '../domain/records';
+import { showPlannedOutfit, storeEditedOutfit } from '../domain/suggestion/dailyRecords';
 import type { LocalDate } from '../types/calendar';
 import type { Occasion, Outfit, Placement } from '../types/outfit';
 import type { AppContext } from './appContext';
+import { getToday } from './clockActions';
 
 export interface OutfitDetails {
   name: string;
@@ -14,12 +16,10 @@ export function updateOutfitDetails(
   outfitId: string,
   details: OutfitDetails,
 ): Promise<void> {
-  return app.data.update(({ outfits }) => ({
-    outfits: upsertRecords(
-      outfits,
-      getRecords(outfits, [outfitId]).map((outfit) => ({ ...outfit, ...details })),
-    ),
-  }));
+  return app.data.update((data) => {
+    const outfit = data.outfits.get(outfitId);
+    return outfit ? storeEditedOutfit(data, getToday(app), { ...outfit, ...details }) : {};
+  });
 }
 
 /** Creates the outfit, or replaces the one that has `outfitId`. */
@@ -29,8 +29,8 @@ export function saveCanvasOutfit(
   placements: Placement[],
   details: OutfitDetails,
 ): Promise<void> {
-  return app.data.update(({ outfits }) => {
-    const previous = outfits.get(outfitId);
+  return app.data.update((data) => {
+    const previous = data.outfits.get(outfitId);
     const itemIds = placements.map((placement) => placement.itemId);
     const hasSameItems =
       previous?.itemIds.length === itemIds.length && itemIds.every((id) => previous.itemIds.includes(id));
@@ -44,7 +44,7 @@ export function saveCanvasOutfit(
       saved: true,
       createdAt: previous?.createdAt ?? app.services.getNow().toISOString(),
     };
-    return { outfits: upsertRecords(outfits, [outfit]) };
+    return storeEditedOutfit(data, getToday(app), outfit);
   });
 }
 
@@ -67,9 +67,15 @@ export function deleteOutfit(app: AppContext, outfitId: string): Promise<void> {
 }
 
 export function planOutfit(app: AppContext, date: LocalDate, outfitId: string): Promise<void> {
-  return app.data.update(({ plannedOutfits }) => ({
-    plannedOutfits: upsertRecords(plannedOutfits, [{ date, outfitId }]),
-  }));
+  return app.data.update((data) => {
+    const outfit = data.outfits.get(outfitId);
+    if (!outfit) return {};
+    return {
+      // `applyPlan` skips an outfit that today has already shown.
+      ...(date === getToday(app) && showPlannedOutfit(data, date, outfit)),
+      plannedOutfits: upsertRecords(data.plannedOutfits, [{ date, outfitId }]),
+    };
+  });
 }
 
 export function removePlannedOutfit(app: AppContext, date: LocalDate): Promise<void> {

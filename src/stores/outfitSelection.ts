@@ -123,6 +123,11 @@ export async function selectOutfit(
   return repeatsAvoidably ? fallback : selection;
 }
 
+/** False when an item was edited or deleted while `selectOutfit` waited for the server. */
+export function isSelectionCurrent(data: StoredData, selection: OutfitSelection): boolean {
+  return selection.items.every((item) => data.items.get(item.id) === item);
+}
+
 export function createOutfitRecord(
   { services }: AppContext,
   { items, reason }: OutfitSelection,

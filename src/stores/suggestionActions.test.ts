@@ -2,7 +2,7 @@ import { createDressedApp, readTodayOutfit, requireDailyOutfit } from '../../dev
 import { buildOutfit, buildSnapshot, TEST_TODAY } from '../../dev/testing/records';
 import { restartTestApp } from '../../dev/testing/testApp';
 import { prepareDailyOutfits } from './dailyOutfitActions';
-import { updateItems } from './itemActions';
+import { deleteItems, updateItems } from './itemActions';
 import { SERVER_TIMEOUT_MS } from './outfitSelection';
 import {
   getSwapOptions,
@@ -134,6 +134,19 @@ describe('regenerateOutfit', () => {
     app.services.api.sendResponses();
     await jest.advanceTimersByTimeAsync(10_000);
     expect(requireDailyOutfit(app)).toBe(fallback);
+  });
+
+  it('leaves out an item that is deleted during the request', async () => {
+    const app = await createDressedApp(CLOSET);
+    const { api } = app.services;
+    api.suggestion = { itemIds: ['shirt', 'jeans', 'sneakers'], reason: 'From the server.' };
+    api.behavior = 'deferred';
+    const result = regenerateOutfit(app);
+    await deleteItems(app, ['shirt']);
+    api.behavior = 'success';
+    api.sendResponses();
+    await result;
+    expect(requireDailyOutfit(app).itemIds).not.toContain('shirt');
   });
 
   it('sends no request when offline', async () => {

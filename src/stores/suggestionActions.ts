@@ -17,7 +17,7 @@ import type { Occasion, Outfit } from '../types/outfit';
 import type { AppContext } from './appContext';
 import { getToday } from './clockActions';
 import { hasPremium } from './entitlementActions';
-import { createOutfitRecord, getOutfitContext, selectOutfit } from './outfitSelection';
+import { createOutfitRecord, getOutfitContext, isSelectionCurrent, selectOutfit } from './outfitSelection';
 
 /**
  * - `shown`: the outfit is on screen. Only this result can use a suggestion.
@@ -49,10 +49,14 @@ function hasClosetGap(app: AppContext, occasion: Occasion): boolean {
   return findClosetGap([...app.data.getState().items.values()], occasion) !== null;
 }
 
+function getSuggestibleItems(app: AppContext, itemIds: readonly string[]): Item[] {
+  return getRecords(app.data.getState().items, itemIds).filter(isSuggestible);
+}
+
 function getKeptItems(app: AppContext): Item[] {
   const { keptItemIds } = app.suggestion.getState();
   const itemIds = getCurrentOutfit(app)?.itemIds.filter((id) => keptItemIds.includes(id)) ?? [];
-  return getRecords(app.data.getState().items, itemIds).filter(isSuggestible);
+  return getSuggestibleItems(app, itemIds);
 }
 
 /** Returns the latest outfit shown today for `occasion` that satisfies `predicate`. */
@@ -85,10 +89,16 @@ async function showNewOutfit(
 
   const { date } = context.conditions;
   const lockedItemIds = lockedItems.map((item) => item.id);
-  await app.data.update((data) => ({
-    ...showOutfit(data, date, createOutfitRecord(app, selection, context), lockedItemIds),
-    usage: hasPremium(app) ? data.usage : incrementUsage(data.usage, date),
-  }));
+  let isStored = false;
+  await app.data.update((data) => {
+    isStored = isSelectionCurrent(data, selection);
+    if (!isStored) return {};
+    return {
+      ...showOutfit(data, date, createOutfitRecord(app, selection, context), lockedItemIds),
+      usage: hasPremium(app) ? data.usage : incrementUsage(data.usage, date),
+    };
+  });
+  if (!isStored) return showNewOutfit(app, occasion, getSuggestibleItems(app, lockedItemIds));
   app.suggestion.setState({ unmetOccasion: null, keptItemIds: lockedItemIds });
   return 'shown';
 }

@@ -7,7 +7,7 @@ import { hasStatus } from '../../domain/closetFilter';
 import { formatCount } from '../../domain/text';
 import { useApp, useData } from '../../hooks/useApp';
 import { useSaveAction } from '../../hooks/useSaveAction';
-import { updateItems } from '../../stores/itemActions';
+import { markLaundryClean } from '../../stores/itemActions';
 import { SPACING } from '../../styles/metrics';
 import type { Item } from '../../types/item';
 import { Banner } from '../common/Banner';
@@ -21,9 +21,9 @@ export function ClosetNotices({ items, onReviewDrafts }: ClosetNoticesProps): Re
   const app = useApp();
   const runSave = useSaveAction();
   const draftCount = useData((data) => data.drafts.size);
-  const laundryIds = items.filter((item) => hasStatus(item, 'inLaundry')).map((item) => item.id);
+  const laundryCount = items.filter((item) => hasStatus(item, 'inLaundry')).length;
 
-  if (draftCount === 0 && laundryIds.length === 0) return null;
+  if (draftCount === 0 && laundryCount === 0) return null;
   return (
     <View style={styles.notices}>
       {draftCount > 0 && (
@@ -33,14 +33,14 @@ export function ClosetNotices({ items, onReviewDrafts }: ClosetNoticesProps): Re
           action={{ label: 'Review', onPress: onReviewDrafts }}
         />
       )}
-      {laundryIds.length > 0 && (
+      {laundryCount > 0 && (
         <Banner
           icon={WashingMachine}
           tone="neutral"
-          message={`${formatCount(laundryIds.length, 'item')} in the wash`}
+          message={`${formatCount(laundryCount, 'item')} in the wash`}
           action={{
             label: 'Mark all clean',
-            onPress: () => runSave(updateItems(app, laundryIds, { isInLaundry: false })),
+            onPress: () => runSave(markLaundryClean(app)),
           }}
         />
       )}

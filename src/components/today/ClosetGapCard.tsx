@@ -4,13 +4,13 @@ import WashingMachine from 'lucide-react-native/icons/washing-machine';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { suitsOccasion, type ClosetGap, type RequiredCategory } from '../../domain/suggestion/eligibility';
+import type { ClosetGap, RequiredCategory } from '../../domain/suggestion/eligibility';
 import { formatCount, joinWithAnd } from '../../domain/text';
 import { useAddItem } from '../../hooks/useAddItem';
 import { useApp, useData } from '../../hooks/useApp';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useSuggestionRequest } from '../../hooks/useSuggestionRequest';
-import { updateItems } from '../../stores/itemActions';
+import { markLaundryClean } from '../../stores/itemActions';
 import { selectOccasion } from '../../stores/suggestionActions';
 import { SPACING } from '../../styles/metrics';
 import type { Item } from '../../types/item';
@@ -59,12 +59,6 @@ function getCardText(
   };
 }
 
-function isUsableAfterLaundry(item: Item, occasion: Occasion): boolean {
-  return (
-    item.isInLaundry && !item.isArchived && !item.isExcludedFromSuggestions && suitsOccasion(item, occasion)
-  );
-}
-
 /** Points to items that are in the closet but do not count toward an outfit. */
 function UnusedItemsLink({ gap }: { gap: ClosetGap }): ReactElement | null {
   const navigation = useNavigation();
@@ -94,8 +88,7 @@ export function ClosetGapCard({ gap }: { gap: ClosetGap }): ReactElement {
   const requestSuggestion = useSuggestionRequest();
   const [pickerItems, setPickerItems] = useState<Item[] | null>(null);
 
-  const laundryItems = gap.unavailableItems.filter((item) => isUsableAfterLaundry(item, gap.occasion));
-  const hasLaundry = laundryItems.length > 0;
+  const hasLaundry = gap.laundryItems.length > 0;
   const canAdjustItems = gap.adjustableItems.length > 0;
   const { title, message } = getCardText(gap, hasLaundry);
 
@@ -105,18 +98,15 @@ export function ClosetGapCard({ gap }: { gap: ClosetGap }): ReactElement {
     else openAddMenu();
   };
 
-  const markLaundryClean = async (): Promise<void> => {
-    const itemIds = [...app.data.getState().items.values()]
-      .filter((item) => item.isInLaundry)
-      .map(({ id }) => id);
-    const isStored = await runSaveAction(updateItems(app, itemIds, { isInLaundry: false }));
+  const markAllClean = async (): Promise<void> => {
+    const isStored = await runSaveAction(markLaundryClean(app));
     // An everyday gap needs no request: the free daily outfit follows by itself.
     if (isStored && gap.occasion !== 'everyday') requestSuggestion(() => selectOccasion(app, gap.occasion));
   };
 
   return (
     <Card style={styles.card}>
-      <OutfitSlots gap={gap} laundryItems={laundryItems} onPressEmptySlot={fillSlot} />
+      <OutfitSlots gap={gap} laundryItems={gap.laundryItems} onPressEmptySlot={fillSlot} />
       <View style={styles.text}>
         <AppText role="heading" variant="subtitle" isCentered>
           {title}
@@ -127,7 +117,7 @@ export function ClosetGapCard({ gap }: { gap: ClosetGap }): ReactElement {
       </View>
       <View style={styles.actions}>
         {hasLaundry && (
-          <Button label="Mark all clean" icon={WashingMachine} onPress={() => void markLaundryClean()} />
+          <Button label="Mark all clean" icon={WashingMachine} onPress={() => void markAllClean()} />
         )}
         {canAdjustItems && !hasLaundry && (
           <Button label="Choose from my closet" onPress={() => setPickerItems(gap.adjustableItems)} />

@@ -2,6 +2,7 @@ import type { LocalDate } from '../../types/calendar';
 import type { Outfit } from '../../types/outfit';
 import type { StoredData } from '../../types/storedData';
 import { addDays } from '../dates';
+import { getReferencedOutfitIds } from '../maintenance';
 import { getRecords, removeRecords, upsertRecords } from '../records';
 import { isOutfitWorn } from '../wear';
 import { RECENT_DAY_COUNT } from './variety';
@@ -49,13 +50,34 @@ export function isOutfitEditable(data: StoredData, date: LocalDate, outfit: Outf
   );
 }
 
-/** Takes `outfit` off `date`. The latest remaining outfit of that date, if any, becomes its outfit. */
-export function withdrawOutfit(data: StoredData, date: LocalDate, outfit: Outfit): DailyRecords {
+/** Shows the planned `outfit`, unless the outfit that `date` already has is worn. */
+export function showPlannedOutfit(data: StoredData, date: LocalDate, outfit: Outfit): Partial<DailyRecords> {
+  const suggestion = data.dailySuggestions.get(date);
+  const isWorn = suggestion && isOutfitWorn(data.wearRecords.get(date), suggestion.outfitId);
+  return isWorn ? {} : showOutfit(data, date, outfit);
+}
+
+/** Stores an `outfit` that the user edited. When `date` has shown it, its items count as chosen by the user. */
+export function storeEditedOutfit(data: StoredData, date: LocalDate, outfit: Outfit): Partial<DailyRecords> {
+  const outfits = upsertRecords(data.outfits, [outfit]);
+  const suggestion = data.dailySuggestions.get(date);
+  if (!suggestion?.shownOutfitIds.includes(outfit.id)) return { outfits };
+  const chosenItemIds = [...new Set([...(suggestion.chosenItemIds ?? []), ...outfit.itemIds])];
+  return {
+    outfits,
+    dailySuggestions: upsertRecords(data.dailySuggestions, [{ ...suggestion, chosenItemIds }]),
+  };
+}
+
+/**
+ * Removes `outfit` from `date`, whose latest remaining outfit, if any, replaces it.
+ * The record stays for `removeExpiredSuggestions`, because another date can refer to it.
+ */
+export function withdrawOutfit(data: StoredData, date: LocalDate, outfit: Outfit): Partial<DailyRecords> {
   const suggestion = data.dailySuggestions.get(date);
   const shownOutfitIds = suggestion?.shownOutfitIds.filter((id) => id !== outfit.id) ?? [];
   const latest = getRecords(data.outfits, shownOutfitIds).at(-1);
   return {
-    outfits: isOutfitEditable(data, date, outfit) ? removeRecords(data.outfits, [outfit.id]) : data.outfits,
     dailySuggestions:
       suggestion && latest
         ? upsertRecords(data.dailySuggestions, [
@@ -65,20 +87,15 @@ export function withdrawOutfit(data: StoredData, date: LocalDate, outfit: Outfit
   };
 }
 
-/** Removes the suggestions that variety no longer reads, and their unsaved outfits. Wear records keep their items. */
+/** Removes the suggestions that variety no longer reads, then each unsaved outfit that nothing refers to. */
 export function removeExpiredSuggestions(data: StoredData, today: LocalDate): Partial<DailyRecords> {
   const firstRecentDate = addDays(today, -RECENT_DAY_COUNT);
-  const expired = [...data.dailySuggestions.values()].filter(({ date }) => date < firstRecentDate);
-  if (expired.length === 0) return {};
-  const plannedIds = new Set([...data.plannedOutfits.values()].map((plan) => plan.outfitId));
-  const outfitIds = expired
-    .flatMap((suggestion) => suggestion.shownOutfitIds)
-    .filter((id) => !data.outfits.get(id)?.saved && !plannedIds.has(id));
-  return {
-    outfits: removeRecords(data.outfits, outfitIds),
-    dailySuggestions: removeRecords(
-      data.dailySuggestions,
-      expired.map(({ date }) => date),
-    ),
-  };
+  const expiredDates = [...data.dailySuggestions.keys()].filter((date) => date < firstRecentDate);
+  const dailySuggestions = removeRecords(data.dailySuggestions, expiredDates);
+  const referencedIds = new Set(getReferencedOutfitIds({ ...data, dailySuggestions }));
+  const unreferencedIds = [...data.outfits.values()]
+    .filter((outfit) => !outfit.saved && !referencedIds.has(outfit.id))
+    .map((outfit) => outfit.id);
+  if (expiredDates.length === 0 && unreferencedIds.length === 0) return {};
+  return { dailySuggestions, outfits: removeRecords(data.outfits, unreferencedIds) };
 }

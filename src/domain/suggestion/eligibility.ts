@@ -34,6 +34,8 @@ export interface ClosetGap {
   adjustableItems: Item[];
   /** Items of the missing categories that are in the laundry, archived or excluded. */
   unavailableItems: Item[];
+  /** Those of `unavailableItems` that would qualify once they are clean. */
+  laundryItems: Item[];
 }
 
 /** Returns null when an outfit exists. The weather never causes a gap, because its filter widens. */
@@ -50,5 +52,9 @@ export function findClosetGap(closet: readonly Item[], occasion: Occasion): Clos
     qualifyingItems,
     adjustableItems: relevantItems.filter(isSuggestible),
     unavailableItems: relevantItems.filter((item) => !isSuggestible(item)),
+    laundryItems: relevantItems.filter(
+      (item) =>
+        item.isInLaundry && isSuggestible({ ...item, isInLaundry: false }) && suitsOccasion(item, occasion),
+    ),
   };
 }
