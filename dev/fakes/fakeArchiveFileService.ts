@@ -1,6 +1,6 @@
 import type { ArchiveFileService } from '../../src/services/archiveFileService';
 
-export interface FakeArchiveFileService extends ArchiveFileService {
+interface FakeArchiveFileService extends ArchiveFileService {
   /** The content of the last finished export. */
   exportedBytes: Uint8Array | null;
   /** The file that the picker returns. Null cancels the picker. */

@@ -1,6 +1,6 @@
 import type { BackgroundTaskService } from '../../src/services/backgroundTaskService';
 
-export interface FakeBackgroundTaskService extends BackgroundTaskService {
+interface FakeBackgroundTaskService extends BackgroundTaskService {
   isRegistered: boolean;
   /** Runs the defined task once, as the system would. */
   runTask(): Promise<void>;

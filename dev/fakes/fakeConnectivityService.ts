@@ -1,6 +1,6 @@
 import type { ConnectivityService } from '../../src/services/connectivityService';
 
-export interface FakeConnectivityService extends ConnectivityService {
+interface FakeConnectivityService extends ConnectivityService {
   setOnline(isOnline: boolean): void;
 }
 

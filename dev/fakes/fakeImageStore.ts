@@ -1,6 +1,6 @@
 import type { ImageStore } from '../../src/services/imageStore';
 
-export interface FakeImageStore extends ImageStore {
+interface FakeImageStore extends ImageStore {
   files: Map<string, Uint8Array>;
 }
 

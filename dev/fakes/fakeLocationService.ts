@@ -4,7 +4,7 @@ import type { Coordinates } from '../../src/types/weather';
 
 const LONDON: Coordinates = { lat: 51.5074, lon: -0.1278 };
 
-export interface FakeLocationService extends LocationService {
+interface FakeLocationService extends LocationService {
   permission: PermissionState;
   /** The outcome of a request while `permission` is `undetermined`. */
   permissionAfterRequest: PermissionState;

@@ -2,7 +2,7 @@ import type { NotificationService } from '../../src/services/notificationService
 import type { ScheduledNotification } from '../../src/types/notification';
 import type { PermissionState } from '../../src/types/permission';
 
-export interface FakeNotificationService extends NotificationService {
+interface FakeNotificationService extends NotificationService {
   permission: PermissionState;
   /** The state after the user answers the system prompt. */
   permissionAfterRequest: PermissionState;

@@ -8,7 +8,7 @@ export function buildPhoto(name: string): PickedPhoto {
   return { uri: `file:///picker/${name}`, format: name.endsWith('.png') ? 'png' : 'jpeg' };
 }
 
-export interface FakePhotoService extends PhotoService {
+interface FakePhotoService extends PhotoService {
   cameraPermission: PermissionState;
   /** Each `takePhoto` consumes one. When none is left, the user cancels. */
   cameraPhotos: PickedPhoto[];

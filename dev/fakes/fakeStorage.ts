@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/services/keyValueStorage';
 
-export interface FakeStorage extends KeyValueStorage {
+interface FakeStorage extends KeyValueStorage {
   rows: Map<string, string>;
 }
 

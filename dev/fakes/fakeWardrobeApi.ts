@@ -25,7 +25,7 @@ export const SHIRT_ANALYSIS: AnalyzeResponse = {
 /** `unavailable` (503) and `timeout` fail at once, as if the retries had ended. `deferred` waits for `sendResponses`. */
 export type FakeApiBehavior = 'success' | 'unavailable' | 'timeout' | 'deferred';
 
-export interface FakeWardrobeApi extends WardrobeApi {
+interface FakeWardrobeApi extends WardrobeApi {
   behavior: FakeApiBehavior;
   analysis: AnalyzeResponse;
   /** Null picks the first candidate of each category. */

@@ -1,7 +1,7 @@
 import type { WidgetService } from '../../src/services/widgetService';
 import type { WidgetPayload } from '../../src/types/widget';
 
-export interface FakeWidgetService extends WidgetService {
+interface FakeWidgetService extends WidgetService {
   /** The last published payload, or null before the first one and after `clear`. */
   payload: WidgetPayload | null;
 }

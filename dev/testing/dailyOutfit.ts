@@ -12,7 +12,7 @@ export function buildItemsOfTypes(types: readonly string[]): Item[] {
 }
 
 /** Returns an app on a warm, dry day whose daily outfits are prepared. */
-export async function createDressedApp(
+export async function createAppWithOutfits(
   types: readonly string[],
   options: TestAppOptions = {},
 ): Promise<TestApp> {

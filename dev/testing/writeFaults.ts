@@ -1,9 +1,9 @@
 import type { FakeServices } from '../fakes/fakeServices';
 
-/** `kill` fails the write and all later ones, as when the process dies. `error` fails that write only. */
-export type WriteFault = 'kill' | 'error';
+/** `kill` fails the write and all later ones, as when the process is terminated. `error` fails that write only. */
+type WriteFault = 'kill' | 'error';
 
-export interface InjectedFault {
+interface InjectedFault {
   hasTriggered(): boolean;
   remove(): void;
 }

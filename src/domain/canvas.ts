@@ -3,7 +3,7 @@ import type { Placement } from '../types/outfit';
 import { arrangeFlatLay } from './flatLay';
 
 export const MIN_PLACEMENT_SIZE = 0.12;
-export const MAX_PLACEMENT_SIZE = 1;
+const MAX_PLACEMENT_SIZE = 1;
 
 /** A relative change. Offsets are fractions of the board, and `rotation` is in degrees. */
 export interface PlacementChange {
@@ -43,7 +43,7 @@ export function reorderPlacement(placements: Placement[], itemId: string, direct
   return reordered;
 }
 
-/** Places `items` in flat-lay positions, except those that already have a place in `keptPlacements`. */
+/** Places `items` in flat-lay positions, except those that already have a placement in `keptPlacements`. */
 export function placeItems(items: readonly Item[], keptPlacements: readonly Placement[]): Placement[] {
   const kept = keptPlacements.filter(({ itemId }) => items.some((item) => item.id === itemId));
   const added = arrangeFlatLay(items).filter(

@@ -5,6 +5,7 @@ import { normalizeSearchText } from './text';
 
 const MAX_RESULT_COUNT = 30;
 const MAX_CITY_DISTANCE_KM = 30;
+/** @public scripts/generate-cities.mjs imports this at run time. */
 export const COORDINATE_SCALE = 100;
 
 /** Latin letters that Unicode normalization does not decompose. */
@@ -40,7 +41,10 @@ export interface City extends ManualCity {
   region: string;
 }
 
-/** Returns lower-case words without accents or punctuation, each after a space, so `includes` matches word prefixes. */
+/**
+ * Returns lower-case words without accents or punctuation, each after a space, so `includes` matches word prefixes.
+ * @public scripts/generate-cities.mjs imports this at run time.
+ */
 export function toCitySearchKey(text: string): string {
   return normalizeSearchText(text)
     .replace(/[ßæœøłđðþıħə]/g, (letter) => ASCII_LETTERS[letter] ?? letter)

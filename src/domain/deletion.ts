@@ -2,7 +2,7 @@ import { MIN_OUTFIT_SIZE, type Outfit } from '../types/outfit';
 import type { Collections } from '../types/storedData';
 import { removeRecords, upsertRecords } from './records';
 
-export interface DeletionImpact {
+interface DeletionImpact {
   /** Saved outfits that contain at least one of the items. */
   affectedOutfitCount: number;
   /** Those of them that would be left with fewer than two items, and so are deleted. */

@@ -1,9 +1,9 @@
 import { DETECTED_FIELDS, type DetectedField, type Item } from '../types/item';
 
-export type DetectedValues = Pick<Item, DetectedField>;
+type DetectedValues = Pick<Item, DetectedField>;
 
 /** Every field is null or empty when no garment was found. */
-export interface Detection extends Pick<Item, 'category' | 'alternativeTypes' | 'colors' | 'seasons'> {
+interface Detection extends Pick<Item, 'category' | 'alternativeTypes' | 'colors' | 'seasons'> {
   type: string | null;
   warmth: number | null;
   formality: number | null;

@@ -2,7 +2,7 @@ import garmentTypes from '../api/generated/garmentTypes.json';
 import type { Category, Item, ItemImages, Season, SourceImages } from '../types/item';
 import { findNamedColor } from './colors';
 
-export interface GarmentType {
+interface GarmentType {
   name: string;
   category: Category;
   warmth: number;

@@ -1,4 +1,4 @@
-import type { DeviceLocale } from '../types/locale';
+import type { ClockFormat } from '../types/locale';
 import type { ScheduledNotification } from '../types/notification';
 import {
   canSuggestOutfit,
@@ -11,8 +11,6 @@ import { getOuterwearAdvice } from './outerwearAdvice';
 import { formatTemperature, getWeatherOutlook } from './weather';
 
 const SCHEDULED_DAY_COUNT = 7;
-
-type ClockFormat = Pick<DeviceLocale, 'uses24HourClock'>;
 
 /** Returns null when the switch is off or the closet cannot make an outfit. */
 function getOutfitSentence(data: SummaryData, time: Date): string | null {

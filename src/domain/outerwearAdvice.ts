@@ -11,7 +11,7 @@ import {
   type WeatherOutlook,
 } from './weather';
 
-export interface OuterwearAdvice {
+interface OuterwearAdvice {
   /** "Take a coat." */
   title: string;
   /** "Rain from 11:00, feels like 4° later." */

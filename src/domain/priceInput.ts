@@ -3,7 +3,7 @@ import type { DeviceLocale } from '../types/locale';
 type PriceLocale = Pick<DeviceLocale, 'decimalSeparator'>;
 
 /** `amount` is null for empty text. `error` is shown to the user. */
-export type ParsedPrice = { amount: number | null; error?: undefined } | { error: string };
+type ParsedPrice = { amount: number | null; error?: undefined } | { error: string };
 
 const MAX_PRICE = 999_999_999;
 

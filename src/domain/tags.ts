@@ -5,7 +5,7 @@ const MAX_TAG_COUNT = 12;
 const TAG_SUGGESTION_COUNT = 6;
 
 /** `error` is shown to the user. */
-export type ParsedTags = { tags: string[]; error?: undefined } | { error: string };
+type ParsedTags = { tags: string[]; error?: undefined } | { error: string };
 
 function splitTags(text: string): string[] {
   return text

@@ -29,11 +29,11 @@ export interface WeatherOutlook extends Omit<CurrentWeather, 'precipProb'> {
   hours: HourlyForecast[];
   minFeelsLikeC: number;
   maxPrecipProb: number;
-  /** The mean temperature until 23:00, so that a cold dawn does not decide a warm day. */
+  /** The mean temperature until 23:00, so that a low morning temperature does not set the target warmth. */
   meanTempC: number;
 }
 
-export function getFeelsLikeC(hour: HourlyForecast): number {
+function getFeelsLikeC(hour: HourlyForecast): number {
   return hour.feelsLikeC ?? hour.tempC;
 }
 
@@ -87,6 +87,10 @@ export function isColdExpected(outlook: WeatherOutlook): boolean {
 
 export function isPrecipitationExpected(outlook: WeatherOutlook): boolean {
   return outlook.maxPrecipProb >= OUTERWEAR_PRECIP_PROB;
+}
+
+export function isSnowExpected(outlook: WeatherOutlook): boolean {
+  return outlook.icon === 'snow' || outlook.hours.some((hour) => hour.icon === 'snow');
 }
 
 /** The single predicate behind the banner, the notification, outfit validity and the server request. */

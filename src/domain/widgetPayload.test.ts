@@ -95,6 +95,10 @@ it('shows at most four thumbnails, outerwear first', () => {
 it.each([
   [[], 'Add your clothes to get a daily outfit'],
   [[buildItem('shirt', 'shirt')], 'Add a few more clothes to get a daily outfit'],
+  [
+    [buildItem('dress', 'dress'), buildItem('boots', 'boots', { isInLaundry: true })],
+    'Mark your laundry clean to get a daily outfit',
+  ],
 ])('says what to do when the closet cannot make an outfit (case %#)', (items, expected) => {
   expect(buildPayload({ items }).outfitLabel).toBe(expected);
 });

@@ -1,15 +1,11 @@
 import dayjs from 'dayjs';
 
 import type { LocalDate } from '../types/calendar';
-import type { DeviceLocale } from '../types/locale';
+import type { ClockFormat } from '../types/locale';
 import type { WidgetEntry, WidgetPayload } from '../types/widget';
-import {
-  canSuggestOutfit,
-  describeOutfitItems,
-  listDailyOutfitItems,
-  type SummaryData,
-} from './dailyOutfitSummary';
+import { describeOutfitItems, listDailyOutfitItems, type SummaryData } from './dailyOutfitSummary';
 import { formatClockTime, HOUR_MS, toLocalDate } from './dates';
+import { findClosetGap } from './suggestion/eligibility';
 import { formatCount } from './text';
 import { formatTemperature, getWeatherOutlook, type WeatherOutlook } from './weather';
 
@@ -18,13 +14,14 @@ const TIMELINE_HOUR_COUNT = 49;
 const STALE_AGE_MS = 3 * HOUR_MS;
 const MAX_THUMBNAIL_COUNT = 4;
 
-type ClockFormat = Pick<DeviceLocale, 'uses24HourClock'>;
 type OutfitFields = Pick<WidgetEntry, 'outfitThumbPaths' | 'outfitLabel'>;
 
 function getMissingOutfitLabel(data: SummaryData): string {
   if (data.items.size === 0) return 'Add your clothes to get a daily outfit';
-  return canSuggestOutfit(data)
-    ? 'Open Togs to see today’s outfit'
+  const gap = findClosetGap([...data.items.values()], 'everyday');
+  if (!gap) return 'Open Togs to see today’s outfit';
+  return gap.laundryItems.length > 0
+    ? 'Mark your laundry clean to get a daily outfit'
     : 'Add a few more clothes to get a daily outfit';
 }
 

@@ -20,7 +20,7 @@ export function resumeAnalysis(app: AppContext): void {
   app.analysis.setState({ pauseReason: null });
 }
 
-/** Queues a failed item again, or ends the pause that a pending item is waiting in. */
+/** Queues a failed item again, and resumes the queue if it is paused. */
 export async function retryAnalysis(app: AppContext, itemId: string): Promise<void> {
   await app.data.update((data) =>
     updateItemOrDraft(data, itemId, (item) => ({ ...item, aiStatus: 'pending' })),

@@ -1,6 +1,6 @@
 import {
   buildItemsOfTypes,
-  createDressedApp,
+  createAppWithOutfits,
   readTodayOutfit,
   requireDailyOutfit,
 } from '../../dev/testing/dailyOutfit';
@@ -27,14 +27,14 @@ async function changeWeather(app, weather, now = app.services.getNow()) {
 
 describe('prepareDailyOutfits', () => {
   it('gives today and tomorrow different tops, for free', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     expect(requireDailyOutfit(app).itemIds[0]).toBe('t-shirt');
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds[0]).toBe('shirt');
     expect(app.data.getState().usage).toBeNull();
   });
 
   it('changes nothing when it runs again', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const data = app.data.getState();
     await prepareDailyOutfits(app);
     expect(app.data.getState()).toBe(data);
@@ -44,26 +44,26 @@ describe('prepareDailyOutfits', () => {
     ['sports', 'sports'],
     ['party', 'everyday'],
   ])('for the default occasion %s shows a %s outfit', async (defaultOccasion, expected) => {
-    const app = await createDressedApp([...CLOSET, 'leggings'], { settings: { defaultOccasion } });
+    const app = await createAppWithOutfits([...CLOSET, 'leggings'], { settings: { defaultOccasion } });
     expect(requireDailyOutfit(app).occasion).toBe(expected);
   });
 
   it("changes tomorrow's top when today takes it", async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     await swapItem(app, 't-shirt', 'shirt');
     await prepareDailyOutfits(app);
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds[0]).toBe('t-shirt');
   });
 
   it('keeps the advance outfit when the forecast was right', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const { itemIds } = requireDailyOutfit(app, TEST_TOMORROW);
     await changeWeather(app, {}, new Date(2027, 0, 13, 9));
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(itemIds);
   });
 
   it('replaces the advance outfit when the forecast was wrong', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     await changeWeather(app, { tempC: 8 }, new Date(2027, 0, 13, 9));
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(
       expect.arrayContaining(['sweater', 'coat']),
@@ -71,7 +71,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('only adds a coat when the day turns colder', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     await changeWeather(app, { tempC: 10 });
     expect(requireDailyOutfit(app)).toMatchObject({
       itemIds: [...BASICS, 'coat'],
@@ -80,14 +80,14 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('stops mentioning rain that is no longer expected', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     await changeWeather(app, { precipProb: 90 });
     await changeWeather(app, { precipProb: 0 });
     expect(requireDailyOutfit(app).reason).not.toContain('rain');
   });
 
   it('never replaces a worn outfit', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const outfit = requireDailyOutfit(app);
     await markOutfitWorn(app, outfit, TEST_TODAY);
     await changeWeather(app, { tempC: -5 });
@@ -95,7 +95,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('revises a copy of a saved outfit', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await changeWeather(app, { tempC: 10 });
@@ -104,7 +104,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('keeps a swapped-in item in the copy of a saved outfit', async () => {
-    const app = await createDressedApp([...CLOSET, 'shorts']);
+    const app = await createAppWithOutfits([...CLOSET, 'shorts']);
     await swapItem(app, 'jeans', 'shorts');
     await saveSuggestedOutfit(app, requireDailyOutfit(app).id);
     await changeWeather(app, { tempC: 0 });
@@ -113,7 +113,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it("keeps an item that the user adds to today's outfit on the canvas", async () => {
-    const app = await createDressedApp([...CLOSET, 'shorts'], {
+    const app = await createAppWithOutfits([...CLOSET, 'shorts'], {
       weatherSnapshot: buildSnapshot({ tempC: 0 }),
     });
     const { id, name, occasion } = requireDailyOutfit(app);
@@ -124,7 +124,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it("keeps today's outfit when the user files it under another occasion", async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const { id, name } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await updateOutfitDetails(app, id, { name, occasion: 'party' });
@@ -133,7 +133,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it("keeps a regenerated outfit with yesterday's top when there is no forecast", async () => {
-    const app = await createDressedApp(['shirt', 'sweater', 'jeans', 'boots'], {
+    const app = await createAppWithOutfits(['shirt', 'sweater', 'jeans', 'boots'], {
       weatherSnapshot: undefined,
       wearRecords: [{ date: '2027-01-11', outfits: [{ outfitId: null, itemIds: ['shirt', 'jeans'] }] }],
     });
@@ -142,8 +142,8 @@ describe('prepareDailyOutfits', () => {
     expect(requireDailyOutfit(app).itemIds).toContain('shirt');
   });
 
-  it('changes nothing when it runs again without a forecast, after the only fresh top was worn', async () => {
-    const app = await createDressedApp(['shirt', 'sweater', 'jeans', 'boots'], {
+  it('changes nothing when it runs again without a forecast, after the only alternative top was worn', async () => {
+    const app = await createAppWithOutfits(['shirt', 'sweater', 'jeans', 'boots'], {
       weatherSnapshot: undefined,
       wearRecords: [
         { date: '2027-01-11', outfits: [{ outfitId: null, itemIds: ['shirt', 'jeans'] }] },
@@ -157,7 +157,7 @@ describe('prepareDailyOutfits', () => {
 
   it('replaces an outfit that was chosen with an expired forecast when the weather arrives', async () => {
     const weatherSnapshot = buildSnapshot({ fetchedAt: '2026-12-01T08:00:00.000Z' });
-    const app = await createDressedApp(CLOSET, { weatherSnapshot });
+    const app = await createAppWithOutfits(CLOSET, { weatherSnapshot });
     await changeWeather(app, { tempC: 22 });
     expect(requireDailyOutfit(app).itemIds).not.toContain('sweater');
   });
@@ -167,7 +167,7 @@ describe('prepareDailyOutfits', () => {
     ['in the laundry', (app) => updateItems(app, ['jeans'], { isInLaundry: true })],
     ['archived', (app) => updateItems(app, ['jeans'], { isArchived: true })],
   ])('replaces only an item that is %s', async (_, removeJeans) => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     await removeJeans(app);
     await prepareDailyOutfits(app);
     expect(requireDailyOutfit(app).itemIds).toEqual(['t-shirt', 'trousers', 'sneakers']);
@@ -175,7 +175,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('names the gap when the only shoes are in the laundry', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     await updateItems(app, ['sneakers'], { isInLaundry: true });
     await prepareDailyOutfits(app);
     expect(readTodayOutfit(app).gap).toMatchObject({
@@ -185,7 +185,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('removes unsaved suggestions after 30 days and keeps saved ones', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const [saved, unsaved] = [requireDailyOutfit(app), requireDailyOutfit(app, TEST_TOMORROW)];
     await saveSuggestedOutfit(app, saved.id);
     await changeWeather(app, {}, new Date(2027, 2, 1, 9));
@@ -194,7 +194,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('keeps an unsaved outfit that both an expired and a recent suggestion refer to', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await planOutfit(app, '2027-01-20', id);
@@ -213,20 +213,20 @@ describe('a planned outfit', () => {
   });
 
   it('stays, with a warning, when the weather no longer suits it', async () => {
-    const app = await createDressedApp(CLOSET, plan(TEST_TODAY));
+    const app = await createAppWithOutfits(CLOSET, plan(TEST_TODAY));
     await changeWeather(app, { tempC: 5 });
     expect(readTodayOutfit(app)).toMatchObject({ outfit: { id: 'planned' }, planWarning: 'needsOuterwear' });
   });
 
   it('gives way to Regenerate', async () => {
-    const app = await createDressedApp(CLOSET, plan(TEST_TODAY));
+    const app = await createAppWithOutfits(CLOSET, plan(TEST_TODAY));
     await regenerateOutfit(app);
     await prepareDailyOutfits(app);
     expect(readTodayOutfit(app).isPlanned).toBe(false);
   });
 
   it('returns to Today when it was shown before it was planned', async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await regenerateOutfit(app);
@@ -236,7 +236,7 @@ describe('a planned outfit', () => {
   });
 
   it("stays today's outfit when it is deleted while planned for tomorrow", async () => {
-    const app = await createDressedApp(CLOSET);
+    const app = await createAppWithOutfits(CLOSET);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await planOutfit(app, TEST_TOMORROW, id);
@@ -247,7 +247,7 @@ describe('a planned outfit', () => {
   });
 
   it('leaves tomorrow when the plan is removed', async () => {
-    const app = await createDressedApp(CLOSET, plan(TEST_TOMORROW));
+    const app = await createAppWithOutfits(CLOSET, plan(TEST_TOMORROW));
     expect(requireDailyOutfit(app, TEST_TOMORROW).id).toBe('planned');
     await app.data.update(() => ({ plannedOutfits: new Map() }));
     await prepareDailyOutfits(app);

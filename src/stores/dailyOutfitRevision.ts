@@ -50,7 +50,7 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   const hasForecastArrived =
     suggestion.weatherSnapshotId === null && getWeatherOutlook(data.weatherSnapshot, now) !== null;
   const isProvisional = wasChosenInAdvance || (!outfit.saved && hasForecastArrived);
-  // A refresh during the night must not dress the day for the night's cold.
+  // Before `morning`, the night's temperatures must not revise an outfit that was chosen for the day.
   const morning = getMorningTime(today, data.settings.notifyTime);
   const isNight = wasChosenInAdvance && now < morning;
   const context = getOutfitContext(data, isNight ? morning : now, outfit.occasion);
@@ -61,9 +61,10 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
 
   const removedItems = currentItems.filter((item) => !items.includes(item));
   const losesGarment = removedItems.some((item) => item.category !== 'accessory');
-  const isUntouched = suggestion.shownOutfitIds.length === 1 && chosenItemIds.length === 0;
-  // The server chooses a better outfit from scratch than the fallback does around what is left.
-  if (isProvisional && isUntouched && !isNight && losesGarment) return withdrawOutfit(data, today, outfit);
+  const isUnmodifiedByUser = suggestion.shownOutfitIds.length === 1 && chosenItemIds.length === 0;
+  // The server chooses a better outfit without locked items than the fallback does around the remaining ones.
+  if (isProvisional && isUnmodifiedByUser && !isNight && losesGarment)
+    return withdrawOutfit(data, today, outfit);
 
   const isUnchanged = removedItems.length === 0 && items.length === currentItems.length;
   const revised = createOutfitRecord(app, { items, reason: buildReason(items, context.conditions) }, context);
@@ -92,7 +93,7 @@ function isAdvanceOutfitCurrent(data: StoredData, date: LocalDate, outfit: Outfi
   return revisedItems !== null && getOutfitKey(revisedItems) === getOutfitKey(items);
 }
 
-/** Nobody has seen the outfit of a future `date`, so an outdated one is discarded whole. */
+/** The outfit of a future `date` has not been shown yet, so an outdated one is discarded, not revised. */
 export function discardOutdatedOutfit(data: StoredData, date: LocalDate): Changes {
   const outfit = getDailyOutfit(data, date);
   return outfit && !isAdvanceOutfitCurrent(data, date, outfit) ? withdrawOutfit(data, date, outfit) : {};

@@ -1,6 +1,6 @@
 import { buildItem, buildOutfit, TEST_TOMORROW } from '../../dev/testing/records';
 import { createTestApp } from '../../dev/testing/testApp';
-import { deleteItems, updateItems } from './itemActions';
+import { deleteItems, markLaundryClean, updateItems } from './itemActions';
 
 const items = [buildItem('shirt', 'shirt'), buildItem('jeans', 'jeans'), buildItem('boots', 'boots')];
 
@@ -37,4 +37,12 @@ it('removes the plan of an outfit that is left with one item', async () => {
   });
   await deleteItems(app, ['shirt']);
   expect(app.data.getState().plannedOutfits.size).toBe(0);
+});
+
+it('marks archived laundry clean too', async () => {
+  const app = await createTestApp({
+    items: [buildItem('coat', 'coat', { isInLaundry: true, isArchived: true })],
+  });
+  await markLaundryClean(app);
+  expect(app.data.getState().items.get('coat').isInLaundry).toBe(false);
 });

@@ -22,7 +22,7 @@ export interface PhotoEdits {
   prefersOriginalImage?: boolean;
 }
 
-export interface ItemChanges {
+interface ItemChanges {
   fieldEdits: readonly ItemEdit[];
   photoEdits: PhotoEdits;
 }

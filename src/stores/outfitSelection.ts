@@ -7,7 +7,7 @@ import type { OutfitContext } from '../domain/suggestion/revision';
 import { isValidOutfit } from '../domain/suggestion/validity';
 import { getOutfitHistory, hasPreviousTop, isOutfitShown } from '../domain/suggestion/variety';
 import { buildOutfitName, buildReason } from '../domain/suggestion/wording';
-import type { WeatherOutlook } from '../domain/weather';
+import { isSnowExpected, type WeatherOutlook } from '../domain/weather';
 import { CATEGORIES, type Item } from '../types/item';
 import type { Occasion, Outfit } from '../types/outfit';
 import type { StoredData } from '../types/storedData';
@@ -19,7 +19,7 @@ export const SERVER_TIMEOUT_MS = 1700;
 const MAX_SENT_ITEM_COUNT = 5000;
 const MAX_EXCLUDED_SET_COUNT = 500;
 
-export interface OutfitSelection {
+interface OutfitSelection {
   items: Item[];
   reason: string | null;
 }
@@ -60,7 +60,7 @@ export function buildSuggestRequest(
       minFeelsLikeC: outlook.minFeelsLikeC,
       precipProb: outlook.maxPrecipProb,
       windKph: outlook.windKph,
-      conditions: outlook.hours.some((hour) => hour.icon === 'snow') ? 'Snow' : outlook.conditions,
+      conditions: isSnowExpected(outlook) ? 'Snow' : outlook.conditions,
     },
     lockedItemIds: candidates.lockedItems.map((item) => item.id),
     excludedItemIdSets: history.recentItemIdSets.slice(0, MAX_EXCLUDED_SET_COUNT),

@@ -216,16 +216,6 @@ export function saveSuggestedOutfit(app: AppContext, outfitId: string): Promise<
   });
 }
 
-/** Removes the outfit from the saved outfits. It stays on Today. */
-export function unsaveSuggestedOutfit(app: AppContext, outfitId: string): Promise<void> {
-  return app.data.update(({ outfits }) => ({
-    outfits: upsertRecords(
-      outfits,
-      getRecords(outfits, [outfitId]).map((outfit) => ({ ...outfit, saved: false })),
-    ),
-  }));
-}
-
 /**
  * Raises the items' formality to the occasion's minimum, or marks them for sports, then requests the outfit.
  * Resolves to `noOutfit` while another category is still missing.

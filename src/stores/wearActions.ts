@@ -4,7 +4,7 @@ import type { Outfit } from '../types/outfit';
 import type { AppContext } from './appContext';
 
 /** Replaces what was worn on `date`. A day left with no outfit loses its record. */
-export function updateWornOutfits(
+function updateWornOutfits(
   app: AppContext,
   date: LocalDate,
   getOutfits: (wornOutfits: WornOutfit[]) => WornOutfit[],

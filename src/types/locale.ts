@@ -10,3 +10,5 @@ export interface DeviceLocale {
   /** 0 is Sunday, as in `Date.getDay`. */
   firstWeekday: number;
 }
+
+export type ClockFormat = Pick<DeviceLocale, 'uses24HourClock'>;

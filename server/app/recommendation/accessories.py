@@ -36,7 +36,7 @@ def score_usefulness(accessory: CandidateItem, day: Day) -> float:
             return 0.5
 
 
-def _score_alone(accessory: CandidateItem, day: Day) -> float:
+def _score_accessory(accessory: CandidateItem, day: Day) -> float:
     return score_usefulness(accessory, day) + score_recency(accessory) + score_favorite(accessory)
 
 
@@ -63,13 +63,13 @@ def add_accessories(
     shortlist = heapq.nlargest(
         SHORTLIST_SIZE,
         (item for item in accessories if score_usefulness(item, day) > 0),
-        key=lambda item: _score_alone(item, day),
+        key=lambda item: _score_accessory(item, day),
     )
 
     def score_gain(accessory: CandidateItem) -> float:
         # Half weight, because an accessory is small next to the garments.
         pair_score = 0.5 * sum(score_pair(accessory, item) for item in outfit)
-        return _score_alone(accessory, day) + pair_score
+        return _score_accessory(accessory, day) + pair_score
 
     while len(outfit) < max_size:
         options = (item for item in shortlist if _can_wear(item, outfit))

@@ -4,7 +4,7 @@ from app.catalog import Category, Occasion
 from app.recommendation.day import Day
 from app.schemas.suggest import CandidateItem
 
-RESTED_DAY_COUNT = 21
+RECENT_DAY_COUNT = 21
 OPEN_SHOE_TYPES = frozenset({"sandals", "slippers"})
 PRECIPITATION_SCORES = {
     "boots": 0.6,
@@ -60,13 +60,13 @@ def score_occasion(item: CandidateItem, day: Day) -> float:
 
 
 def score_recency(item: CandidateItem) -> float:
-    """Penalize recent use: sharply in the first days, then fading over `RESTED_DAY_COUNT`."""
+    """Penalize recent use: sharply in the first days, then fading over `RECENT_DAY_COUNT`."""
     day_count = item.days_since_last_use
-    if day_count is None or day_count >= RESTED_DAY_COUNT:
+    if day_count is None or day_count >= RECENT_DAY_COUNT:
         return 0
     # People repeat shoes and coats more readily than the garments next to the skin.
     weight = 1.0 if item.category in (Category.TOP, Category.BOTTOM) else 0.35
-    return -weight * (1.5 / (1 + day_count) + 1.5 * (1 - day_count / RESTED_DAY_COUNT))
+    return -weight * (1.5 / (1 + day_count) + 1.5 * (1 - day_count / RECENT_DAY_COUNT))
 
 
 def score_favorite(item: CandidateItem) -> float:

@@ -10,7 +10,7 @@ from app.schemas.suggest import CandidateItem
 WARMTH_WEIGHTS = {Category.TOP: 4, Category.BOTTOM: 3, Category.SHOES: 1, Category.OUTERWEAR: 3}
 MAX_BLAZER_TEMP_C = 23
 MAX_LIGHT_LAYER_FEELS_LIKE_C = 17
-DRESSY_OCCASIONS = (Occasion.WORK, Occasion.DATE, Occasion.PARTY)
+FORMAL_OCCASIONS = (Occasion.WORK, Occasion.DATE, Occasion.PARTY)
 
 
 def score_total_warmth(garments: Sequence[CandidateItem], day: Day) -> float:
@@ -33,7 +33,7 @@ def score_optional_layer(garments: Sequence[CandidateItem], day: Day) -> float:
     if layer is None or day.is_outerwear_required:
         return 0
     if layer.type == "blazer":
-        is_useful = day.occasion in DRESSY_OCCASIONS and day.temp_c < MAX_BLAZER_TEMP_C
+        is_useful = day.occasion in FORMAL_OCCASIONS and day.temp_c < MAX_BLAZER_TEMP_C
     else:
         is_useful = day.min_feels_like_c < MAX_LIGHT_LAYER_FEELS_LIKE_C
     return 1.2 if is_useful else -3.0

@@ -126,5 +126,5 @@ class GarmentSearch:
 
 
 def _get_base_ids(garments: Sequence[CandidateItem]) -> frozenset[str]:
-    """Ignore outerwear, because a different coat does not make an outfit look new."""
+    """Ignore outerwear, so that outfits that differ only in it count as a repetition."""
     return frozenset(item.id for item in garments if item.category in BASE_CATEGORIES)

@@ -75,7 +75,7 @@ export function filterCoats(outerwear: Item[], conditions: DayConditions, occasi
   return preferItems(occasionCoats, (item) => !isWet || item.type !== 'blazer');
 }
 
-function suitsSky(accessory: Item, { outlook }: DayConditions): boolean {
+function suitsSunshine(accessory: Item, { outlook }: DayConditions): boolean {
   if (!SUN_ACCESSORY_TYPES.includes(accessory.type)) return true;
   return outlook?.icon === 'clear-day' && !isPrecipitationExpected(outlook);
 }
@@ -118,7 +118,7 @@ export function filterCandidates(
     (isOuterwearRequired || getLocked('outerwear').length > 0) && !lockedItems.some(isOnePiece);
   const lockedAccessories = getLocked('accessory').slice(0, hasFourGarments ? 1 : MAX_ACCESSORY_COUNT);
   const otherAccessories = getOptional('accessory').filter(
-    (item) => suitsSky(item, conditions) && !lockedAccessories.includes(item),
+    (item) => suitsSunshine(item, conditions) && !lockedAccessories.includes(item),
   );
 
   return {

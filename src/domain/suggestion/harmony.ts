@@ -9,7 +9,7 @@ const MIN_OPPOSITE_HUE_DISTANCE = 160;
 /** Degrees on the HSL color wheel, or null for a neutral or unknown color. */
 export type Hue = number | null;
 
-export type HueRelation = 'neutral' | 'similar' | 'opposite' | 'clashing';
+type HueRelation = 'neutral' | 'similar' | 'opposite' | 'clashing';
 
 export function getMainHue({ colors: [mainColor] }: Pick<Item, 'colors'>): Hue {
   const rgb = mainColor && !findNamedColor(mainColor).isNeutral ? parseHex(mainColor) : undefined;

@@ -10,7 +10,7 @@ import { isValidOutfit } from './validity';
 import type { OutfitHistory } from './variety';
 
 /** The target warmth drifts by a step during an ordinary day, which must not change an outfit in use. */
-const SETTLED_WARMTH_TOLERANCE = 2;
+const CONFIRMED_WARMTH_TOLERANCE = 2;
 
 /** The closet and the day that an outfit is checked against. */
 export interface OutfitContext {
@@ -20,7 +20,7 @@ export interface OutfitContext {
   history: OutfitHistory;
 }
 
-export interface RevisionOptions {
+interface RevisionOptions {
   /** True for an outfit chosen in advance or without weather, which must pass the full candidate filter. */
   isProvisional: boolean;
   /** Items that the user chose, which neither the weather nor the occasion removes. */
@@ -49,14 +49,14 @@ export function reviseOutfit(
     // With a bottom in the outfit, the top competes with separate tops only.
     ...filterCandidates(closet, conditions, occasion, bottoms).slots.top,
   ]);
-  const hasFreshTop = candidates.slots.top.some((top) => !history.previousTopIds.has(top.id));
+  const hasAlternativeTop = candidates.slots.top.some((top) => !history.previousTopIds.has(top.id));
   const suitsProvisionalOutfit = (item: Item): boolean =>
-    candidateItems.has(item) && !(hasFreshTop && history.previousTopIds.has(item.id));
-  const suitsSettledOutfit = (item: Item): boolean =>
+    candidateItems.has(item) && !(hasAlternativeTop && history.previousTopIds.has(item.id));
+  const suitsConfirmedOutfit = (item: Item): boolean =>
     candidateItems.has(item) ||
     ((item.category === 'outerwear' || suitsOccasion(item, occasion)) &&
-      (conditions.outlook === null || getWarmthDifference(item, conditions) <= SETTLED_WARMTH_TOLERANCE));
-  const isSuitable = isProvisional ? suitsProvisionalOutfit : suitsSettledOutfit;
+      (conditions.outlook === null || getWarmthDifference(item, conditions) <= CONFIRMED_WARMTH_TOLERANCE));
+  const isSuitable = isProvisional ? suitsProvisionalOutfit : suitsConfirmedOutfit;
 
   const keptItems = removeSlotConflicts(
     items.filter((item) => isSuggestible(item) && (chosenItemIds.includes(item.id) || isSuitable(item))),
@@ -112,7 +112,13 @@ export function swapOutfitItem(
   replacement: Item,
   context: OutfitContext,
 ): Item[] | null {
-  const swappedItems = items.map((item) => (item.id === itemId ? replacement : item));
+  // A manual outfit can have two items in one slot, and the replacement must be the one that stays.
+  const swappedItems = items
+    .map((item) => (item.id === itemId ? replacement : item))
+    .filter(
+      (item) =>
+        item === replacement || item.category === 'accessory' || item.category !== replacement.category,
+    );
   return completeOutfit(removeSlotConflicts(swappedItems), context);
 }
 
@@ -143,7 +149,7 @@ export function findPlanWarning(items: readonly Item[], conditions: DayCondition
   const isLayer = (item: Item): boolean => item.category === 'top' || item.category === 'outerwear';
   const warmestLayer = Math.max(...garments.filter(isLayer).map((item) => item.warmth));
   const hasLightGarment = garments.some(
-    (item) => item.category !== 'top' && targetWarmth - item.warmth > SETTLED_WARMTH_TOLERANCE,
+    (item) => item.category !== 'top' && targetWarmth - item.warmth > CONFIRMED_WARMTH_TOLERANCE,
   );
   if (hasLightGarment || (garments.some(isLayer) && targetWarmth - warmestLayer > 1)) return 'tooLight';
   const isRainCoat = (item: Item): boolean => item.category === 'outerwear' && isOuterwearNeeded(outlook);

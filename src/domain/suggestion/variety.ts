@@ -31,7 +31,7 @@ export function getOutfitKey(items: readonly Item[]): string {
     .join();
 }
 
-/** A different coat or accessory does not make an outfit look new. */
+/** Outfits that differ only in outerwear or accessories have the same key. */
 function getBaseKey(items: readonly Item[]): string {
   return getOutfitKey(items.filter((item) => item.category !== 'outerwear' && item.category !== 'accessory'));
 }
@@ -72,7 +72,7 @@ export function getOutfitHistory(data: HistoryData, date: LocalDate): OutfitHist
   };
 }
 
-function getGarmentKey(items: readonly Item[]): string {
+export function getGarmentKey(items: readonly Item[]): string {
   return getOutfitKey(items.filter((item) => item.category !== 'accessory'));
 }
 

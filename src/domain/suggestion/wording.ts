@@ -4,7 +4,13 @@ import type { Item } from '../../types/item';
 import type { Occasion } from '../../types/outfit';
 import { describeItem } from '../garments';
 import { capitalizeFirst } from '../text';
-import { isColdExpected, isOuterwearNeeded, isPrecipitationExpected, type WeatherOutlook } from '../weather';
+import {
+  isColdExpected,
+  isOuterwearNeeded,
+  isPrecipitationExpected,
+  isSnowExpected,
+  type WeatherOutlook,
+} from '../weather';
 import { getTargetWarmth, type DayConditions } from './conditions';
 import { getHueRelation, getMainHue } from './harmony';
 
@@ -18,10 +24,6 @@ const OCCASION_NAME_SUFFIXES: Record<Occasion, string> = {
 
 /** Target warmth 1 is at index 0. */
 const TEMPERATURE_ADJECTIVES = ['hot', 'warm', 'mild', 'chilly', 'cold'];
-
-function isSnowExpected(outlook: WeatherOutlook): boolean {
-  return outlook.icon === 'snow' || outlook.hours.some((hour) => hour.icon === 'snow');
-}
 
 function describeTemperature(outlook: WeatherOutlook): string {
   return TEMPERATURE_ADJECTIVES[getTargetWarmth(outlook.meanTempC) - 1] ?? 'mild';
