@@ -10,7 +10,7 @@ export function flushPromises(): Promise<void> {
 }
 
 /** The tab navigator updates its state on a 32 ms timer after each tab change. */
-function waitForTabTransition(): Promise<void> {
+export function waitForTabTransition(): Promise<void> {
   return act(() => new Promise<void>((resolve) => setTimeout(resolve, 40)));
 }
 

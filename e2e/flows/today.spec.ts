@@ -35,6 +35,14 @@ test('a swipe returns to the earlier outfit', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Regenerate, 2 left' })).toBeVisible();
 });
 
+test('an unsaved outfit is shared as an image', async ({ page }) => {
+  await openApp(page, { hasDemoCloset: true });
+  await pressButton(page, 'Share outfit');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share as image');
+  expect((await download).suggestedFilename()).toBe('togs-outfit.png');
+});
+
 test('a saved and worn outfit survives a restart', async ({ page }) => {
   await openApp(page, { hasDemoCloset: true });
   await pressButton(page, 'Save outfit');

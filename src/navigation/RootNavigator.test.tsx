@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 
 import { buildItem } from '../../dev/testing/records';
-import { openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { openTab, pressControl, renderApp, waitForTabTransition } from '../../dev/testing/renderApp';
 
 async function openCalendar() {
   const app = await renderApp();
@@ -11,9 +11,14 @@ async function openCalendar() {
   return app;
 }
 
+async function tapNotification(app) {
+  await act(async () => app.services.notifications.emitTap());
+  await waitForTabTransition();
+}
+
 it('opens Today when the notification is tapped', async () => {
   const app = await openCalendar();
-  await act(async () => app.services.notifications.emitTap());
+  await tapNotification(app);
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
@@ -21,6 +26,7 @@ it('opens Today when a widget is tapped', async () => {
   const addListener = jest.spyOn(Linking, 'addEventListener');
   await openCalendar();
   await act(async () => addListener.mock.calls.forEach(([, listener]) => listener({ url: 'togs://today' })));
+  await waitForTabTransition();
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
@@ -28,7 +34,7 @@ it('closes the sheet of a tab when the notification is tapped', async () => {
   const app = await renderApp({ items: [buildItem('shirt', 'shirt')] });
   await openTab('Closet');
   await pressControl('Filter and sort');
-  await act(async () => app.services.notifications.emitTap());
+  await tapNotification(app);
   expect(screen.queryByRole('heading', { name: 'Filter and sort' })).toBeNull();
 });
 
@@ -36,7 +42,7 @@ it('dismisses a confirmation when the notification is tapped', async () => {
   const app = await renderApp();
   await pressControl('Settings');
   await pressControl('Delete all data');
-  await act(async () => app.services.notifications.emitTap());
+  await tapNotification(app);
   expect(screen.queryByText('Delete all data?')).toBeNull();
 });
 

@@ -83,5 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   filledOutline: { borderColor: colors.garmentTile },
   plannedOutline: { borderStyle: 'dashed', borderColor: colors.textSecondary },
-  selectedOutline: { borderWidth: 2, borderColor: colors.textPrimary },
+  selectedOutline: {
+    margin: -2,
+    borderRadius: CELL_RADIUS + 2,
+    borderWidth: 2,
+    borderColor: colors.textPrimary,
+  },
 }));

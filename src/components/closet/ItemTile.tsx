@@ -101,8 +101,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.background,
+    borderColor: colors.textOnLight,
+    backgroundColor: colors.garmentTile,
   },
   checkedCircle: { borderColor: colors.accent, backgroundColor: colors.accent },
   selectionBorder: {

@@ -1,8 +1,9 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -11,8 +12,6 @@ import { TextLink } from '../common/TextLink';
 import { PageDots } from './PageDots';
 
 const SLIDE_COUNT = 3;
-/** Below this window height a smaller title leaves room for the artwork. */
-const MIN_HEIGHT_FOR_LARGE_TITLE = 700;
 
 interface SlideProps extends PropsWithChildren {
   index: number;
@@ -36,7 +35,7 @@ export function Slide({
   onSkip,
   children,
 }: SlideProps): ReactElement {
-  const titleVariant = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_TITLE ? 'subtitle' : 'title';
+  const titleVariant = useIsShortWindow() ? 'subtitle' : 'title';
   const header = (
     <View style={styles.header}>
       {onBack ? (

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FREE_DAILY_SUGGESTION_LIMIT, FREE_ITEM_LIMIT } from '../../domain/limits';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { SPACING } from '../../styles/metrics';
 import type { PaywallReason } from '../../types/premium';
 import { AppText } from '../common/AppText';
@@ -34,10 +35,11 @@ const BENEFITS = [
 ];
 
 export function PremiumBenefits({ reason }: { reason: PaywallReason }): ReactElement {
+  const isShortWindow = useIsShortWindow();
   const { title, message } = HEADLINES[reason];
   return (
     <View style={styles.container}>
-      <IllustrationFan names={['denim-jacket', 'blue-dress', 'brown-boots']} />
+      {!isShortWindow && <IllustrationFan names={['denim-jacket', 'blue-dress', 'brown-boots']} />}
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>

@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useContext, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePaywall } from '../../hooks/usePaywall';
 import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '../../styles/metrics';
 import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
@@ -15,6 +16,7 @@ export function LockedSection({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const scheme = useContext(ColorSchemeContext);
   const openPaywall = usePaywall();
+  const noticeTop = useIsShortWindow() ? SPACING.xl : 132;
   const blurTarget = useRef<View>(null);
   return (
     <View style={styles.section}>
@@ -28,7 +30,7 @@ export function LockedSection({ children }: PropsWithChildren): ReactElement {
         tint={scheme}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.notice}>
+      <View style={[styles.notice, { top: noticeTop }]}>
         <Icon icon={Lock} size={24} />
         <AppText role="heading" variant="heading" isCentered>
           See what you really wear
@@ -47,7 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { padding: SCREEN_MARGIN, pointerEvents: 'none', backgroundColor: colors.background },
   notice: {
     position: 'absolute',
-    top: 132,
     left: SPACING.xxl + SPACING.sm,
     right: SPACING.xxl + SPACING.sm,
     alignItems: 'center',
