@@ -3,6 +3,7 @@ import { prepareDailyOutfits } from '../../src/stores/dailyOutfitActions';
 import { getTodayOutfit, type TodayOutfit } from '../../src/stores/todayOutfit';
 import type { Item } from '../../src/types/item';
 import type { Outfit } from '../../src/types/outfit';
+import type { WeatherSnapshot } from '../../src/types/weather';
 import { buildItem, buildSnapshot, TEST_TODAY } from './records';
 import { createTestApp, type TestApp, type TestAppOptions } from './testApp';
 
@@ -23,6 +24,19 @@ export async function createAppWithOutfits(
   });
   await prepareDailyOutfits(app);
   return app;
+}
+
+/** Stores a forecast that was fetched at `now`, and prepares the daily outfits for it. */
+export async function changeWeather(
+  app: TestApp,
+  weather: Partial<WeatherSnapshot>,
+  now: Date = app.services.getNow(),
+): Promise<void> {
+  app.services.setNow(now);
+  await app.data.update(() => ({
+    weatherSnapshot: buildSnapshot({ ...weather, id: 'changed', fetchedAt: now.toISOString() }),
+  }));
+  await prepareDailyOutfits(app);
 }
 
 export function requireDailyOutfit(app: TestApp, date = TEST_TODAY): Outfit {

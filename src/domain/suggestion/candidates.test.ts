@@ -86,6 +86,14 @@ describe('filterCandidates', () => {
     expect(getCandidateIds(closet, {}, 'sports')).toEqual(['marked']);
   });
 
+  it.each([
+    ['everyday', 13, ['jacket']],
+    ['work', 13, ['blazer', 'jacket']],
+    ['work', 8, ['jacket']],
+  ])('offers for %s at %d °C the outerwear %j', (occasion, tempC, expected) => {
+    expect(getCandidateIds(['blazer', 'jacket'], { tempC }, occasion)).toEqual(expected);
+  });
+
   it('keeps the lightest coat when only rain needs one', () => {
     expect(getCandidateIds(['coat', 'blazer', 'jacket'], { tempC: 24, precipProb: 80 })).toEqual(['jacket']);
   });

@@ -7,6 +7,8 @@ import { isSuggestible, suitsOccasion } from './eligibility';
 import { MAX_ACCESSORY_COUNT } from './validity';
 
 const WARMTH_TOLERANCE = 1;
+const BLAZER_OCCASIONS: readonly Occasion[] = ['work', 'date', 'party'];
+const MAX_BLAZER_TARGET_WARMTH = 3;
 const SUN_ACCESSORY_TYPES = ['sunglasses', 'cap'];
 
 export interface Candidates {
@@ -71,8 +73,10 @@ export function filterCoats(outerwear: Item[], conditions: DayConditions, occasi
   const suitableCoats = isRainOnly
     ? keepLowest(coats, (item) => item.warmth)
     : filterRequiredSlot(coats, conditions);
-  const occasionCoats = preferItems(suitableCoats, (item) => suitsOccasion(item, occasion));
-  return preferItems(occasionCoats, (item) => !isWet || item.type !== 'blazer');
+  const allowsBlazer =
+    BLAZER_OCCASIONS.includes(occasion) && !isWet && conditions.targetWarmth <= MAX_BLAZER_TARGET_WARMTH;
+  const protectiveCoats = preferItems(suitableCoats, (item) => allowsBlazer || item.type !== 'blazer');
+  return preferItems(protectiveCoats, (item) => suitsOccasion(item, occasion));
 }
 
 function suitsSunshine(accessory: Item, { outlook }: DayConditions): boolean {
