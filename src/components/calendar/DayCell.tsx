@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   filledOutline: { borderColor: colors.garmentTile },
-  plannedOutline: { borderStyle: 'dashed', borderColor: colors.textSecondary },
+  plannedOutline: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.textOnLight },
   selectedOutline: {
     margin: -2,
     borderRadius: CELL_RADIUS + 2,

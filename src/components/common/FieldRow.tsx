@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { BUTTON_HEIGHT, SPACING } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { AppText } from './AppText';
@@ -31,12 +32,15 @@ export function FieldRow({
   children,
 }: FieldRowProps): ReactElement {
   const styles = useStyles();
+  // Yoga shrinks a value below the width of its longest word, so large text puts it under the label.
+  const isValueStacked = useIsLargeText();
   const labelColor = isDestructive ? 'danger' : 'textPrimary';
   const content = (
     <>
       {icon && <Icon icon={icon} color={labelColor} />}
       <View style={styles.labels}>
         <AppText color={labelColor}>{label}</AppText>
+        {value && isValueStacked ? <AppText color="textSecondary">{value}</AppText> : null}
         {description ? (
           <AppText variant="caption" color="textSecondary">
             {description}
@@ -44,7 +48,7 @@ export function FieldRow({
         ) : null}
       </View>
       {children}
-      {value ? (
+      {value && !isValueStacked ? (
         <AppText color="textSecondary" style={styles.value}>
           {value}
         </AppText>

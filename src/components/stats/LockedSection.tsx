@@ -49,8 +49,8 @@ const useStyles = createThemedStyles((colors) => ({
   content: { padding: SCREEN_MARGIN, pointerEvents: 'none', backgroundColor: colors.background },
   notice: {
     position: 'absolute',
-    left: SPACING.xxl + SPACING.sm,
-    right: SPACING.xxl + SPACING.sm,
+    left: SPACING.xl,
+    right: SPACING.xl,
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.lg + SPACING.xs,

@@ -38,8 +38,8 @@ export function OutfitCaption({ outfit, isPlanned }: { outfit: Outfit; isPlanned
   const openOutfit = (): void => navigation.navigate('OutfitDetail', { outfitId: outfit.id });
 
   return (
-    <View style={styles.row}>
-      <View style={[styles.description, isLargeText && styles.fullWidth]}>
+    <View style={isLargeText ? styles.column : styles.row}>
+      <View style={!isLargeText && styles.description}>
         {isPlanned && (
           <AppText variant="captionStrong" color="textSecondary">
             Planned for today
@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  column: { alignItems: 'flex-start', gap: SPACING.sm },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  fullWidth: { flexBasis: '100%' },
   reason: { fontSize: 14, lineHeight: 19 },
   button: { paddingHorizontal: SPACING.md },
 });
