@@ -1,4 +1,5 @@
 import { addDays, HOUR_MS } from '../../src/domain/dates';
+import { createDraft } from '../../src/domain/drafts';
 import { findGarmentType } from '../../src/domain/garments';
 import { SEASONS, type Item } from '../../src/types/item';
 import type { Outfit } from '../../src/types/outfit';
@@ -12,32 +13,22 @@ export const TEST_TOMORROW = addDays(TEST_TODAY, 1);
 /** Builds a detected item with the catalog defaults of `type`. */
 export function buildItem(id: string, type: string, overrides: Partial<Item> = {}): Item {
   const garmentType = findGarmentType(type);
-  return {
-    id,
+  const images = {
     imageOriginalPath: `${id}-original.jpg`,
     imageCutoutPath: `${id}-cutout.png`,
     imageThumbnailPath: `${id}-thumbnail.png`,
     imageAspectRatio: 1,
     prefersOriginalImage: false,
+  };
+  return {
+    ...createDraft(id, images, new Date('2026-06-01T12:00:00Z')),
     category: garmentType?.category ?? 'top',
     type,
-    alternativeTypes: [],
     colors: ['#141414'],
     seasons: garmentType?.seasons ?? [...SEASONS],
     warmth: garmentType?.warmth ?? 3,
     formality: garmentType?.formality ?? 3,
-    sportsOverride: null,
-    price: null,
-    brand: '',
-    notes: '',
-    tags: [],
-    favorite: false,
-    isInLaundry: false,
-    isArchived: false,
-    isExcludedFromSuggestions: false,
-    createdAt: '2026-06-01T12:00:00.000Z',
     aiStatus: 'done',
-    editedFields: [],
     ...overrides,
   };
 }

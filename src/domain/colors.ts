@@ -13,7 +13,7 @@ export interface NamedColor {
 
 export const NAMED_COLORS: readonly NamedColor[] = namedColors;
 
-export function convertHexToOklab(hex: string): { l: number; a: number; b: number } {
+function convertHexToOklab(hex: string): { l: number; a: number; b: number } {
   const rgb = parseHex(hex);
   if (!rgb) throw new Error(`hex must be a hexadecimal color, received "${hex}"`);
   return convertRgbToOklab(rgb);

@@ -158,7 +158,7 @@ const weatherSnapshotSchema: v.GenericSchema<WeatherSnapshot> = v.object({
 });
 
 /** In write order: a collection refers only to the collections before it. */
-export const COLLECTION_SCHEMAS = {
+const COLLECTION_SCHEMAS = {
   items: itemSchema,
   drafts: itemSchema,
   outfits: outfitSchema,
@@ -167,7 +167,7 @@ export const COLLECTION_SCHEMAS = {
   dailySuggestions: dailySuggestionSchema,
 } satisfies Record<keyof Collections, v.GenericSchema>;
 
-export const SINGLETON_SCHEMAS = {
+const SINGLETON_SCHEMAS = {
   settings: settingsSchema,
   entitlement: v.nullable(entitlementSchema),
   usage: v.nullable(usageSchema),
