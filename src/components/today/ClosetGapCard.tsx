@@ -84,7 +84,7 @@ function UnusedItemsLink({ gap }: { gap: ClosetGap }): ReactElement | null {
 export function ClosetGapCard({ gap }: { gap: ClosetGap }): ReactElement {
   const app = useApp();
   const { openAddMenu } = useAddItem();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const requestSuggestion = useSuggestionRequest();
   const [pickerItems, setPickerItems] = useState<Item[] | null>(null);
 
@@ -99,7 +99,7 @@ export function ClosetGapCard({ gap }: { gap: ClosetGap }): ReactElement {
   };
 
   const markAllClean = async (): Promise<void> => {
-    const isStored = await runSaveAction(markLaundryClean(app));
+    const isStored = await runSave(markLaundryClean(app));
     // An everyday gap needs no request: the free daily outfit follows by itself.
     if (isStored && gap.occasion !== 'everyday') requestSuggestion(() => selectOccasion(app, gap.occasion));
   };
