@@ -31,6 +31,11 @@ def test_each_anchor_is_its_own_nearest_color():
     assert [find_named_color(color.hex) for color in NAMED_COLORS] == list(NAMED_COLORS)
 
 
+def test_no_neutral_gray_is_named_after_a_hue():
+    families = {find_named_color("#" + f"{level:02X}" * 3).family for level in range(256)}
+    assert families == {ColorFamily.BLACK, ColorFamily.GRAY, ColorFamily.WHITE}
+
+
 def test_each_family_has_an_anchor():
     assert {color.family for color in NAMED_COLORS} == set(ColorFamily)
 

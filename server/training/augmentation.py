@@ -52,8 +52,8 @@ def composite_garment(
         shadow = cv2.blur(cv2.warpAffine(alpha, translation, (size, size)), (blur_size, blur_size))
         light = cv2.convertScaleAbs(shadow, alpha=-rng.uniform(0.1, 0.65), beta=255)
         background = cv2.multiply(background, cv2.merge([light] * 3), scale=1 / 255)
-    weights: FloatArray = alpha.astype(np.float32) / 255
-    return np.asarray(cv2.blendLinear(garment, background, weights, 1 - weights))
+    weights = alpha.astype(np.float32) / 255
+    return cv2.blendLinear(garment, background, weights, 1 - weights)
 
 
 def vary_lighting(image: ByteArray, rng: Generator) -> ByteArray:
@@ -65,10 +65,10 @@ def vary_lighting(image: ByteArray, rng: Generator) -> ByteArray:
     gains = exposure * np.exp([warmth, rng.normal(0, 0.01), -1.3 * warmth])
     shading = np.exp(rng.normal(0, 0.08, (3, 3, 1))) * gains
     gain_map = cv2.resize(shading.astype(np.float32), image.shape[1::-1])
-    image = cv2.convertScaleAbs(image * gain_map)
+    output: ByteArray = cv2.convertScaleAbs(image * gain_map)
     if rng.random() < 0.12:
-        image = cv2.GaussianBlur(image, (0, 0), rng.uniform(0.4, 1.1))
+        output = cv2.GaussianBlur(output, (0, 0), rng.uniform(0.4, 1.1))
     if rng.random() < 0.12:
-        noise = rng.standard_normal(image.shape, np.float32) * rng.uniform(2, 7)
-        image = cv2.convertScaleAbs(image + noise)
-    return image
+        noise: FloatArray = rng.standard_normal(output.shape, np.float32) * rng.uniform(2, 7)
+        output = cv2.convertScaleAbs(output + noise)
+    return output

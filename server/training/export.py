@@ -18,6 +18,13 @@ from training.refiner import EdgeRefiner
 OPSET_VERSION = 17
 INPUT_NAMES = ("image", "prior_mask")
 PRIOR_MASK_WEIGHT = 0.35
+# Alone, the refiner follows stripes and prints near the outline, which makes it jagged.
+REFINER_WEIGHT = 0.55
+
+
+def upsample_to_close_up(masks: Tensor) -> Tensor:
+    upsampled: Tensor = functional.interpolate(masks, size=CLOSE_UP_SIZE, mode="bilinear")
+    return upsampled
 
 
 class SceneStage(nn.Module):
@@ -31,7 +38,7 @@ class SceneStage(nn.Module):
 
 
 class CloseUpStage(nn.Module):
-    """Averages its own coarse mask with the scene stage's, then refines the outline."""
+    """Averages the masks of the image, its mirror image and the scene, then refines the edge."""
 
     def __init__(self, network: GarmentNetwork, refiner: EdgeRefiner) -> None:
         super().__init__()
@@ -40,10 +47,15 @@ class CloseUpStage(nn.Module):
 
     def forward(self, image: Tensor, prior_mask: Tensor) -> tuple[Tensor, ...]:
         images = normalize_images(image[None])
-        mask_logits, type_logits, color_logits, _ = self.network(functional.avg_pool2d(images, 2))
-        coarse_mask = torch.lerp(mask_logits.sigmoid(), prior_mask[None, None], PRIOR_MASK_WEIGHT)
-        coarse_mask = functional.interpolate(coarse_mask, size=CLOSE_UP_SIZE, mode="bilinear")
-        return self.refiner(images, coarse_mask)[0, 0], type_logits[0], color_logits[0]
+        half_images = functional.avg_pool2d(images, 2)
+        prediction = self.network(torch.cat([half_images, half_images.flip(3)]))
+        masks = prediction.mask_logits.sigmoid()
+        own_mask = (masks[:1] + masks[1:].flip(3)) / 2
+        coarse_mask = torch.lerp(own_mask, prior_mask[None, None], PRIOR_MASK_WEIGHT)
+        coarse_logits = upsample_to_close_up(coarse_mask.logit(eps=1e-4))
+        refined_logits = self.refiner(images, upsample_to_close_up(coarse_mask))
+        mask_logits = torch.lerp(coarse_logits, refined_logits, REFINER_WEIGHT)
+        return mask_logits[0, 0], prediction.type_logits.mean(0), prediction.color_logits.mean(0)
 
 
 def store_weights_as_float16(graph: onnx.GraphProto) -> None:

@@ -13,7 +13,7 @@ from app.colors import (
     find_named_color,
     get_anchor_coordinates,
 )
-from app.vision.arrays import FloatArray
+from app.vision.arrays import ByteArray, FloatArray
 from app.vision.color_clusters import ColorCluster
 from app.vision.labels import COLOR_FAMILIES, MULTICOLOR_INDEX
 
@@ -23,20 +23,40 @@ MIN_MULTICOLOR_CLUSTER_SHARE = 0.08
 MULTICOLOR_PROBABILITY = 0.4
 # Standard deviations, in OKLab, of the error that lighting causes in L, a and b.
 LIGHTING_ERROR = np.array([0.2, 0.05, 0.06])
+# How strongly the family of the uncorrected pixels is favored.
+PIXEL_FAMILY_ODDS = 2
+STUDIO_PIXEL_FAMILY_ODDS = 1000
+STUDIO_BACKGROUND_LEVEL = 245
 CORRECTION_FRACTIONS = (0.0, 0.3, 0.45, 0.6, 0.8, 1.0)
 # White shows a color cast more than any other family, and has the least variation in shade.
 WHITE_CORRECTION_FRACTIONS = (0.75, 1.0)
+MIN_SHADE_CHROMA = 0.018
+MIN_SHADE_HUE_COSINE = np.cos(np.radians(20))
+MIN_SHADE_LIGHTNESS_RATIO = 0.52
 
 _FAMILY_INDEX_BY_ANCHOR = [COLOR_FAMILIES.index(color.family) for color in NAMED_COLORS]
 
 
+def has_studio_background(pixels: ByteArray) -> bool:
+    """Return whether the border is mostly pure white, which rules out dim or tinted light."""
+    border = np.concatenate([pixels[0], pixels[-1], pixels[:, 0], pixels[:, -1]])
+    return bool(np.median(border.min(axis=1)) >= STUDIO_BACKGROUND_LEVEL)
+
+
 def choose_main_color(
-    clusters: list[ColorCluster], family_probabilities: FloatArray
+    clusters: list[ColorCluster], family_probabilities: FloatArray, pixel_family_odds: float
 ) -> tuple[int, int]:
     """Return the indices of the most probable pair of a cluster and a palette anchor."""
     differences = np.array([cluster.oklab - get_anchor_coordinates() for cluster in clusters])
+    pixel_families = [
+        find_named_color(convert_oklab_to_hex(cluster.oklab)).family for cluster in clusters
+    ]
+    is_pixel_family = [
+        [color.family is family for color in NAMED_COLORS] for family in pixel_families
+    ]
     log_likelihoods = (
-        np.log([[cluster.share] for cluster in clusters])
+        np.log(pixel_family_odds) * np.array(is_pixel_family)
+        + np.log([[cluster.share] for cluster in clusters])
         + np.log(family_probabilities[_FAMILY_INDEX_BY_ANCHOR] + 1e-6)
         - 0.5 * ((differences / LIGHTING_ERROR) ** 2).sum(axis=2)
     )
@@ -52,18 +72,33 @@ def correct_toward_anchor(oklab: FloatArray, anchor_index: int) -> str:
     return next(color for color in candidates if find_named_color(color).family is family)
 
 
+def is_shade_of(first: FloatArray, second: FloatArray) -> bool:
+    """Return whether two OKLab colors could be one dyed fabric in light and in deep shadow."""
+    first_chroma, second_chroma = np.hypot(*first[1:]), np.hypot(*second[1:])
+    darker, lighter = sorted((first[0], second[0]))
+    return bool(
+        min(first_chroma, second_chroma) > MIN_SHADE_CHROMA
+        and first[1:] @ second[1:] > MIN_SHADE_HUE_COSINE * first_chroma * second_chroma
+        and darker > MIN_SHADE_LIGHTNESS_RATIO * lighter
+        and max(first_chroma, second_chroma) < 2 * min(first_chroma, second_chroma)
+    )
+
+
 def choose_garment_colors(
-    clusters: list[ColorCluster], family_probabilities: FloatArray
+    clusters: list[ColorCluster], family_probabilities: FloatArray, is_studio_lit: bool = False
 ) -> list[str]:
     """Return one to three `#RRGGBB` colors of different families, main color first."""
     is_multicolor = family_probabilities[MULTICOLOR_INDEX] > MULTICOLOR_PROBABILITY
     min_share = MIN_MULTICOLOR_CLUSTER_SHARE if is_multicolor else MIN_CLUSTER_SHARE
     clusters = [cluster for cluster in clusters if cluster.share >= min_share]
-    cluster_index, anchor_index = choose_main_color(clusters, family_probabilities)
-    main_color = correct_toward_anchor(clusters.pop(cluster_index).oklab, anchor_index)
+    odds = STUDIO_PIXEL_FAMILY_ODDS if is_studio_lit else PIXEL_FAMILY_ODDS
+    cluster_index, anchor_index = choose_main_color(clusters, family_probabilities, odds)
+    main_oklab = clusters.pop(cluster_index).oklab
+    main_color = correct_toward_anchor(main_oklab, anchor_index)
 
     color_by_family = {find_named_color(main_color).family: main_color}
     for cluster in clusters:
-        color = convert_oklab_to_hex(cluster.oklab)
-        color_by_family.setdefault(find_named_color(color).family, color)
+        if not is_shade_of(cluster.oklab, main_oklab):
+            color = convert_oklab_to_hex(cluster.oklab)
+            color_by_family.setdefault(find_named_color(color).family, color)
     return list(color_by_family.values())[:MAX_COLOR_COUNT]

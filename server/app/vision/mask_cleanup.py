@@ -11,7 +11,7 @@ MIN_COMPONENT_SHARE = 0.3
 MIN_PAIRED_COMPONENT_SHARE = 0.12
 # Shares of the garment's area.
 MAX_SPECK_HOLE_SHARE = 0.0008
-MAX_UNCERTAIN_SHARE = 0.45
+MAX_UNCERTAIN_SHARE = 0.3
 # A hole is kept only if its mean logit is below this, as in the gap between a sleeve and the body.
 CONFIDENT_HOLE_LOGIT = -2.0
 CONFIDENT_GARMENT_LOGIT = 1.5

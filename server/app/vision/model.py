@@ -14,7 +14,7 @@ from app.vision.mask_cleanup import keep_main_components
 DEFAULT_MODEL_PATH = Path(__file__).with_name("garment_model.onnx")
 OUTPUT_NAMES = ("mask_logits", "type_logits", "color_logits")
 PRIOR_MASK_SIZE = CLOSE_UP_SIZE // 4
-SCENE_VOTE_WEIGHT = 0.4
+SCENE_VOTE_WEIGHT = 0.35
 # Lower than the final threshold, so that the close-up includes parts that are still uncertain.
 FRAMING_THRESHOLD = 0.35
 FRAMING_MIN_COMPONENT_SHARE = 0.1

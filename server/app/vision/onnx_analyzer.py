@@ -9,7 +9,7 @@ from PIL import Image
 from app.vision.analyzer import GarmentAnalysis
 from app.vision.color_clusters import find_color_clusters
 from app.vision.cutout import crop_to_alpha, encode_png, remove_halo, render_alpha
-from app.vision.garment_colors import choose_garment_colors
+from app.vision.garment_colors import choose_garment_colors, has_studio_background
 from app.vision.labels import CATEGORY_BY_TYPE_NAME
 from app.vision.mask_cleanup import clean_mask_logits, is_mask_plausible
 from app.vision.model import DEFAULT_MODEL_PATH, GarmentModel
@@ -47,5 +47,9 @@ class OnnxGarmentAnalyzer:
             cutout = crop_to_alpha(np.asarray(photo.convert("RGB")), existing_alpha)
 
         is_usable = existing_alpha is not None or is_mask_plausible(prediction.mask_logits)
-        colors = choose_garment_colors(find_color_clusters(cutout), prediction.color_probabilities)
+        colors = choose_garment_colors(
+            find_color_clusters(cutout),
+            prediction.color_probabilities,
+            has_studio_background(pixels),
+        )
         return GarmentAnalysis(encode_png(cutout) if is_usable else None, ranked_types, colors)

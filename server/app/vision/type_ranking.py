@@ -7,6 +7,8 @@ from app.vision.labels import CATEGORY_BY_TYPE_NAME, NO_GARMENT_INDEX, TYPE_NAME
 
 RANKED_TYPE_COUNT = 3
 MAX_NO_GARMENT_PROBABILITY = 0.4
+# An unfamiliar object, such as a pet, spreads its probability over the categories.
+MIN_CATEGORY_PROBABILITY = 0.4
 
 
 def rank_types(probabilities: FloatArray) -> list[str]:
@@ -21,6 +23,8 @@ def rank_types(probabilities: FloatArray) -> list[str]:
     for name, probability in probability_by_name.items():
         probability_by_category[CATEGORY_BY_TYPE_NAME[name]] += probability
     category = max(probability_by_category, key=probability_by_category.__getitem__)
+    if probability_by_category[category] < MIN_CATEGORY_PROBABILITY:
+        return []
 
     names = sorted(TYPE_NAMES, key=probability_by_name.__getitem__, reverse=True)
     best_name = next(name for name in names if CATEGORY_BY_TYPE_NAME[name] == category)

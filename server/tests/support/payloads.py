@@ -2,25 +2,28 @@
 
 import random
 from io import BytesIO
+from pathlib import Path
 from typing import Any
 
-from PIL import Image, ImageDraw, ImageFilter
+from PIL import Image, ImageFilter, ImageOps
 
 from app.catalog import GARMENT_TYPES, Category
 from app.colors import NAMED_COLORS
 
-# fmt: off
-_T_SHIRT_OUTLINE = [
-    (290, 210), (340, 245), (428, 245), (478, 210), (600, 255), (720, 420), (620, 485), (565, 410),
-    (575, 830), (193, 830), (203, 410), (148, 485), (48, 420), (168, 255),
-]
-# fmt: on
+_DEMO_IMAGE_DIRECTORY = Path(__file__).parents[3] / "dev" / "demo" / "images"
+
+
+def load_demo_garment(name: str) -> Image.Image:
+    """Load a drawn garment as RGBA, cropped and scaled to fit in a 768 by 1024 px photo."""
+    garment = Image.open(_DEMO_IMAGE_DIRECTORY / f"{name}.png").convert("RGBA")
+    return ImageOps.contain(garment.crop(garment.getbbox()), (620, 820))
 
 
 def draw_t_shirt_photo() -> Image.Image:
-    """Draw a blue T-shirt on a light floor, 768 by 1024 px, with grain like a camera's."""
+    """Draw a black T-shirt on a light floor, 768 by 1024 px, with grain like a camera's."""
     photo = Image.new("RGB", (768, 1024), "#DDD3C2")
-    ImageDraw.Draw(photo).polygon(_T_SHIRT_OUTLINE, fill="#1F3A7F")
+    t_shirt = load_demo_garment("black-t-shirt")
+    photo.paste(t_shirt, (74, 200), t_shirt)
     grain = Image.frombytes("L", photo.size, random.Random(0).randbytes(768 * 1024))
     return Image.blend(photo.filter(ImageFilter.GaussianBlur(1)), grain.convert("RGB"), 0.06)
 

@@ -34,6 +34,15 @@ def test_shadow_is_not_a_color(hex_color, family):
     assert get_families(choose_colors(cutout, family)) == [family]
 
 
+def test_deep_fold_is_not_a_color():
+    assert len(choose_colors(draw_stripes("#C27858", "#C27858", "#6B3523"), "brown")) == 1
+
+
+def test_pale_and_dark_stripes_of_one_hue_give_two_colors():
+    colors = choose_colors(draw_stripes("#AAC6E4", "#1B2748"), "blue")
+    assert get_families(colors) == ["blue", "navy"]
+
+
 def test_transparent_background_is_not_a_color():
     assert choose_colors(draw_stripes("#B3262E", "#00FF0000"), "red") == ["#B3262E"]
 

@@ -23,6 +23,10 @@ def test_likely_non_garment_has_no_types():
     assert rank_types(build_probabilities(no_garment=0.7, scarf=0.3)) == []
 
 
+def test_object_of_no_clear_category_has_no_types():
+    assert rank_types(build_probabilities(hat=0.35, skirt=0.35, sandals=0.3)) == []
+
+
 def test_model_classes_match_the_catalog():
     expected = {name: GARMENT_TYPES[name].category for name in TYPE_NAMES}
     assert expected == CATEGORY_BY_TYPE_NAME
