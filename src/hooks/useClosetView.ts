@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import {
   EMPTY_FILTER,
@@ -33,7 +33,9 @@ export function useClosetView(): ClosetView {
   const [sortOrder, setSortOrder] = useState<ClosetSortOrder>('newest');
 
   const allItems = useMemo(() => sortItems(items.values(), sortOrder, wear), [items, sortOrder, wear]);
-  const matchingItems = useMemo(() => filterItems(allItems, filter), [allItems, filter]);
+  // Deferred so that a keystroke shows before the search runs.
+  const appliedFilter = useDeferredValue(filter);
+  const matchingItems = useMemo(() => filterItems(allItems, appliedFilter), [allItems, appliedFilter]);
   const visibleItems = useMemo(
     () => (category ? matchingItems.filter((item) => item.category === category) : matchingItems),
     [category, matchingItems],
