@@ -76,5 +76,5 @@ await renderGarments('dev/demo/drawings', 'dev/demo/images');
 await renderIcons();
 await renderPhoto('striped-shirt', -3, 'e2e/photos/shirt.jpg');
 await renderPhoto('dark-jeans', 2, 'e2e/photos/trousers.jpg');
-await renderPhoto('brown-boots', -5, 'e2e/photos/shoes.jpg');
+await renderPhoto('white-sneakers', -5, 'e2e/photos/shoes.jpg');
 await sharp(FLOOR_PATH).toFile('e2e/photos/floor.jpg');

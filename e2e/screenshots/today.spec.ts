@@ -40,12 +40,14 @@ test('outfit and its actions', async ({ page }) => {
   await pressButton(page, 'Share outfit');
   await captureScreen(page, 'today-share');
   await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await pressButton(page, /(jeans|trousers|skirt)$/);
   await captureScreen(page, 'today-item-menu');
   await pressButton(page, /^Swap/);
   await captureScreen(page, 'today-swap');
   await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await pressButton(page, /(jeans|trousers|skirt)$/);
   await pressButton(page, /^Keep/);
@@ -122,6 +124,7 @@ test('incomplete closet', async ({ page }) => {
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'today-occasion-picker');
   await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.evaluate(() =>
     window.togs.app.data.update(({ items }) => ({
