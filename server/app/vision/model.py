@@ -14,7 +14,9 @@ from app.vision.mask_cleanup import keep_main_components
 DEFAULT_MODEL_PATH = Path(__file__).with_name("garment_model.onnx")
 OUTPUT_NAMES = ("mask_logits", "type_logits", "color_logits")
 PRIOR_MASK_SIZE = CLOSE_UP_SIZE // 4
-SCENE_VOTE_WEIGHT = 0.35
+# The close-up shows the details that decide the type; the scene shows more of the lighting.
+SCENE_TYPE_WEIGHT = 0.2
+SCENE_COLOR_WEIGHT = 0.5
 # Lower than the final threshold, so that the close-up includes parts that are still uncertain.
 FRAMING_THRESHOLD = 0.35
 FRAMING_MIN_COMPONENT_SHARE = 0.1
@@ -35,8 +37,10 @@ def compute_sigmoid(logits: FloatArray) -> FloatArray:
     return probabilities
 
 
-def combine_votes(scene_logits: FloatArray, close_up_logits: FloatArray) -> FloatArray:
-    logits = SCENE_VOTE_WEIGHT * scene_logits + (1 - SCENE_VOTE_WEIGHT) * close_up_logits
+def combine_votes(
+    scene_logits: FloatArray, close_up_logits: FloatArray, scene_weight: float
+) -> FloatArray:
+    logits = scene_weight * scene_logits + (1 - scene_weight) * close_up_logits
     exponentials = np.exp(logits - logits.max())
     probabilities: FloatArray = exponentials / exponentials.sum()
     return probabilities
@@ -73,8 +77,8 @@ class GarmentModel:
         return Prediction(
             region,
             mask_logits,
-            combine_votes(scene_types, close_up_types),
-            combine_votes(scene_colors, close_up_colors),
+            combine_votes(scene_types, close_up_types, SCENE_TYPE_WEIGHT),
+            combine_votes(scene_colors, close_up_colors, SCENE_COLOR_WEIGHT),
         )
 
     def _run_stage(self, image: ByteArray, prior_mask: FloatArray | None) -> list[FloatArray]:
