@@ -2,13 +2,15 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 const OUTPUT_DIRECTORY = 'output/bundle';
 const MAX_BYTECODE_BYTES = 6_000_000;
 
 const readJson = (filePath) => JSON.parse(readFileSync(`${OUTPUT_DIRECTORY}/${filePath}`, 'utf8'));
 
-execFileSync('npx', ['expo', 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+const expoPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+execFileSync(process.execPath, [expoPath, 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
   stdio: ['ignore', 'ignore', 'inherit'],
   env: {
     ...process.env,
