@@ -7,6 +7,9 @@ import type { WeatherSnapshot } from '../../src/types/weather';
 import { buildItem, buildSnapshot, TEST_TODAY } from './records';
 import { createTestApp, type TestApp, type TestAppOptions } from './testApp';
 
+export const BASIC_TYPES = ['t-shirt', 'jeans', 'sneakers'];
+export const CLOSET_TYPES = [...BASIC_TYPES, 'shirt', 'trousers', 'sweater', 'coat'];
+
 /** Each item's id is its type. */
 export function buildItemsOfTypes(types: readonly string[]): Item[] {
   return types.map((type) => buildItem(type, type));

@@ -1,6 +1,8 @@
 import {
+  BASIC_TYPES,
   buildItemsOfTypes,
   changeWeather,
+  CLOSET_TYPES,
   createAppWithOutfits,
   readTodayOutfit,
   requireDailyOutfit,
@@ -15,19 +17,16 @@ import { deleteOutfit, planOutfit, saveCanvasOutfit, updateOutfitDetails } from 
 import { regenerateOutfit, saveSuggestedOutfit, swapItem } from './suggestionActions';
 import { markOutfitWorn } from './wearActions';
 
-const BASICS = ['t-shirt', 'jeans', 'sneakers'];
-const CLOSET = [...BASICS, 'shirt', 'trousers', 'sweater', 'coat'];
-
 describe('prepareDailyOutfits', () => {
   it('gives today and tomorrow different tops, for free', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     expect(requireDailyOutfit(app).itemIds[0]).toBe('t-shirt');
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds[0]).toBe('shirt');
     expect(app.data.getState().usage).toBeNull();
   });
 
   it('changes nothing when it runs again', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const data = app.data.getState();
     await prepareDailyOutfits(app);
     expect(app.data.getState()).toBe(data);
@@ -37,26 +36,26 @@ describe('prepareDailyOutfits', () => {
     ['sports', 'sports'],
     ['party', 'everyday'],
   ])('for the default occasion %s shows a %s outfit', async (defaultOccasion, expected) => {
-    const app = await createAppWithOutfits([...CLOSET, 'leggings'], { settings: { defaultOccasion } });
+    const app = await createAppWithOutfits([...CLOSET_TYPES, 'leggings'], { settings: { defaultOccasion } });
     expect(requireDailyOutfit(app).occasion).toBe(expected);
   });
 
   it("changes tomorrow's top when today takes it", async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     await swapItem(app, 't-shirt', 'shirt');
     await prepareDailyOutfits(app);
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds[0]).toBe('t-shirt');
   });
 
   it('keeps the advance outfit when the forecast was right', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const { itemIds } = requireDailyOutfit(app, TEST_TOMORROW);
     await changeWeather(app, {}, new Date(2027, 0, 13, 9));
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(itemIds);
   });
 
   it('replaces the advance outfit when the forecast was wrong', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     await changeWeather(app, { tempC: 8 }, new Date(2027, 0, 13, 9));
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(
       expect.arrayContaining(['sweater', 'coat']),
@@ -64,23 +63,23 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('only adds a coat when the day turns colder', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     await changeWeather(app, { tempC: 10 });
     expect(requireDailyOutfit(app)).toMatchObject({
-      itemIds: [...BASICS, 'coat'],
+      itemIds: [...BASIC_TYPES, 'coat'],
       reason: expect.stringContaining('coat for the cold'),
     });
   });
 
   it('stops mentioning rain that is no longer expected', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     await changeWeather(app, { precipProb: 90 });
     await changeWeather(app, { precipProb: 0 });
     expect(requireDailyOutfit(app).reason).not.toContain('rain');
   });
 
   it('never replaces a worn outfit', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const outfit = requireDailyOutfit(app);
     await markOutfitWorn(app, outfit, TEST_TODAY);
     await changeWeather(app, { tempC: -5 });
@@ -88,16 +87,16 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('revises a copy of a saved outfit', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await changeWeather(app, { tempC: 10 });
-    expect(app.data.getState().outfits.get(id).itemIds).toEqual(BASICS);
+    expect(app.data.getState().outfits.get(id).itemIds).toEqual(BASIC_TYPES);
     expect(requireDailyOutfit(app).itemIds).toContain('coat');
   });
 
   it('keeps a swapped-in item in the copy of a saved outfit', async () => {
-    const app = await createAppWithOutfits([...CLOSET, 'shorts']);
+    const app = await createAppWithOutfits([...CLOSET_TYPES, 'shorts']);
     await swapItem(app, 'jeans', 'shorts');
     await saveSuggestedOutfit(app, requireDailyOutfit(app).id);
     await changeWeather(app, { tempC: 0 });
@@ -106,7 +105,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it("keeps an item that the user adds to today's outfit on the canvas", async () => {
-    const app = await createAppWithOutfits([...CLOSET, 'shorts'], {
+    const app = await createAppWithOutfits([...CLOSET_TYPES, 'shorts'], {
       weatherSnapshot: buildSnapshot({ tempC: 0 }),
     });
     const { id, name, occasion } = requireDailyOutfit(app);
@@ -117,7 +116,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it("keeps today's outfit when the user files it under another occasion", async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const { id, name } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await updateOutfitDetails(app, id, { name, occasion: 'party' });
@@ -150,7 +149,7 @@ describe('prepareDailyOutfits', () => {
 
   it('replaces an outfit that was chosen with an expired forecast when the weather arrives', async () => {
     const weatherSnapshot = buildSnapshot({ fetchedAt: '2026-12-01T08:00:00.000Z' });
-    const app = await createAppWithOutfits(CLOSET, { weatherSnapshot });
+    const app = await createAppWithOutfits(CLOSET_TYPES, { weatherSnapshot });
     await changeWeather(app, { tempC: 22 });
     expect(requireDailyOutfit(app).itemIds).not.toContain('sweater');
   });
@@ -160,7 +159,7 @@ describe('prepareDailyOutfits', () => {
     ['in the laundry', (app) => updateItems(app, ['jeans'], { isInLaundry: true })],
     ['archived', (app) => updateItems(app, ['jeans'], { isArchived: true })],
   ])('replaces only an item that is %s', async (_, removeJeans) => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     await removeJeans(app);
     await prepareDailyOutfits(app);
     expect(requireDailyOutfit(app).itemIds).toEqual(['t-shirt', 'trousers', 'sneakers']);
@@ -168,7 +167,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('names the gap when the only shoes are in the laundry', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     await updateItems(app, ['sneakers'], { isInLaundry: true });
     await prepareDailyOutfits(app);
     expect(readTodayOutfit(app).gap).toMatchObject({
@@ -178,7 +177,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('removes unsaved suggestions after 30 days and keeps saved ones', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const [saved, unsaved] = [requireDailyOutfit(app), requireDailyOutfit(app, TEST_TOMORROW)];
     await saveSuggestedOutfit(app, saved.id);
     await changeWeather(app, {}, new Date(2027, 2, 1, 9));
@@ -187,7 +186,7 @@ describe('prepareDailyOutfits', () => {
   });
 
   it('keeps an unsaved outfit that both an expired and a recent suggestion refer to', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await planOutfit(app, '2027-01-20', id);
@@ -204,7 +203,7 @@ describe('startDailyOutfit', () => {
   let stop;
 
   beforeEach(async () => {
-    app = await createTestApp({ items: buildItemsOfTypes(CLOSET) });
+    app = await createTestApp({ items: buildItemsOfTypes(CLOSET_TYPES) });
     jest.useFakeTimers();
     stop = startDailyOutfit(app);
   });

@@ -1,5 +1,7 @@
 import {
+  BASIC_TYPES,
   changeWeather,
+  CLOSET_TYPES,
   createAppWithOutfits,
   readTodayOutfit,
   requireDailyOutfit,
@@ -9,30 +11,27 @@ import { prepareDailyOutfits } from './dailyOutfitActions';
 import { deleteOutfit, planOutfit } from './outfitActions';
 import { regenerateOutfit, saveSuggestedOutfit } from './suggestionActions';
 
-const BASICS = ['t-shirt', 'jeans', 'sneakers'];
-const CLOSET = [...BASICS, 'shirt', 'trousers', 'sweater', 'coat'];
-
 describe('a planned outfit', () => {
   const plan = (date) => ({
-    outfits: [buildOutfit('planned', BASICS)],
+    outfits: [buildOutfit('planned', BASIC_TYPES)],
     plannedOutfits: [{ date, outfitId: 'planned' }],
   });
 
   it('stays, with a warning, when the weather no longer suits it', async () => {
-    const app = await createAppWithOutfits(CLOSET, plan(TEST_TODAY));
+    const app = await createAppWithOutfits(CLOSET_TYPES, plan(TEST_TODAY));
     await changeWeather(app, { tempC: 5 });
     expect(readTodayOutfit(app)).toMatchObject({ outfit: { id: 'planned' }, planWarning: 'needsOuterwear' });
   });
 
   it('gives way to Regenerate', async () => {
-    const app = await createAppWithOutfits(CLOSET, plan(TEST_TODAY));
+    const app = await createAppWithOutfits(CLOSET_TYPES, plan(TEST_TODAY));
     await regenerateOutfit(app);
     await prepareDailyOutfits(app);
     expect(readTodayOutfit(app).isPlanned).toBe(false);
   });
 
   it('returns to Today when it was shown before it was planned', async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await regenerateOutfit(app);
@@ -42,7 +41,7 @@ describe('a planned outfit', () => {
   });
 
   it("stays today's outfit when it is deleted while planned for tomorrow", async () => {
-    const app = await createAppWithOutfits(CLOSET);
+    const app = await createAppWithOutfits(CLOSET_TYPES);
     const { id } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);
     await planOutfit(app, TEST_TOMORROW, id);
@@ -53,7 +52,7 @@ describe('a planned outfit', () => {
   });
 
   it('leaves tomorrow when the plan is removed', async () => {
-    const app = await createAppWithOutfits(CLOSET, plan(TEST_TOMORROW));
+    const app = await createAppWithOutfits(CLOSET_TYPES, plan(TEST_TOMORROW));
     expect(requireDailyOutfit(app, TEST_TOMORROW).id).toBe('planned');
     await app.data.update(() => ({ plannedOutfits: new Map() }));
     await prepareDailyOutfits(app);
