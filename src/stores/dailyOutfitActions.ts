@@ -4,6 +4,7 @@ import { getDailyOutfit, removeExpiredSuggestions, showOutfit } from '../domain/
 import type { LocalDate } from '../types/calendar';
 import type { StoredData } from '../types/storedData';
 import type { AppContext } from './appContext';
+import { coalesceRuns } from './coalescedRuns';
 import { getToday } from './clockActions';
 import { applyPlan, discardOutdatedOutfit, getDailyOccasion, reviseTodayOutfit } from './dailyOutfitRevision';
 import { createOutfitRecord, getOutfitContext, isSelectionCurrent, selectOutfit } from './outfitSelection';
@@ -52,53 +53,40 @@ const WATCHED_KEYS = ['items', 'settings', 'weatherSnapshot', 'plannedOutfits', 
 /** Runs `prepareDailyOutfits` once the first weather has settled, and again after each relevant change. */
 export function startDailyOutfit(app: AppContext): () => void {
   let hasWaitedForWeather = false;
-  let isRunning = false;
-  let isStale = true;
+  let isStopped = false;
 
-  async function runWhileStale(): Promise<void> {
-    if (isRunning || !(hasWaitedForWeather || app.weather.getState().hasSettled)) return;
-    isRunning = true;
-    try {
-      while (isStale) {
-        isStale = false;
-        await prepareDailyOutfits(app);
-      }
+  const requestRun = coalesceRuns(
+    async () => {
+      if (isStopped || !(hasWaitedForWeather || app.weather.getState().hasSettled)) return;
+      await prepareDailyOutfits(app);
       app.suggestion.setState({ hasSaveFailed: false });
-    } catch {
-      app.suggestion.setState({ hasSaveFailed: true });
-    } finally {
-      isRunning = false;
-    }
-  }
-
-  function markStale(): void {
-    isStale = true;
-    void runWhileStale();
-  }
+    },
+    () => app.suggestion.setState({ hasSaveFailed: true }),
+  );
 
   const timer = setTimeout(() => {
     hasWaitedForWeather = true;
-    void runWhileStale();
+    if (!app.weather.getState().hasSettled) requestRun();
   }, WEATHER_TIMEOUT_MS);
   const unsubscribers = [
     app.weather.subscribe((state, previous) => {
-      if (state.hasSettled && !previous.hasSettled) markStale();
+      if (state.hasSettled && !previous.hasSettled) requestRun();
     }),
     app.data.subscribe((data, previous) => {
       const today = getToday(app);
       const hasOutfitChanged = getDailyOutfit(data, today) !== getDailyOutfit(previous, today);
-      if (hasOutfitChanged || WATCHED_KEYS.some((key) => data[key] !== previous[key])) markStale();
+      if (hasOutfitChanged || WATCHED_KEYS.some((key) => data[key] !== previous[key])) requestRun();
     }),
     app.session.subscribe((state, previous) => {
       const isNewDay = state.today !== previous.today;
       if (isNewDay) app.suggestion.setState({ unmetOccasion: null, keptItemIds: [] });
-      if (isNewDay || state.foregroundCount !== previous.foregroundCount) markStale();
+      if (isNewDay || state.foregroundCount !== previous.foregroundCount) requestRun();
     }),
   ];
-  void runWhileStale();
+  requestRun();
 
   return () => {
-    isStale = false;
+    isStopped = true;
     clearTimeout(timer);
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   };

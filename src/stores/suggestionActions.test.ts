@@ -1,4 +1,9 @@
-import { createAppWithOutfits, readTodayOutfit, requireDailyOutfit } from '../../dev/testing/dailyOutfit';
+import {
+  BASIC_TYPES,
+  createAppWithOutfits,
+  readTodayOutfit,
+  requireDailyOutfit,
+} from '../../dev/testing/dailyOutfit';
 import { buildOutfit, buildSnapshot, TEST_TODAY } from '../../dev/testing/records';
 import { restartTestApp } from '../../dev/testing/testApp';
 import { prepareDailyOutfits } from './dailyOutfitActions';
@@ -17,8 +22,7 @@ import {
   toggleKeptItem,
 } from './suggestionActions';
 
-const BASICS = ['t-shirt', 'jeans', 'sneakers'];
-const CLOSET = [...BASICS, 'shirt', 'trousers', 'dress shoes'];
+const CLOSET = [...BASIC_TYPES, 'shirt', 'trousers', 'dress shoes'];
 const COLD = { weatherSnapshot: buildSnapshot({ tempC: 0 }) };
 
 const buildUsage = (suggestionsUsed) => ({ usage: { date: TEST_TODAY, suggestionsUsed } });
@@ -52,7 +56,7 @@ describe('quota', () => {
   });
 
   it('counts nothing when no other outfit exists', async () => {
-    const app = await createAppWithOutfits(BASICS);
+    const app = await createAppWithOutfits(BASIC_TYPES);
     expect(await regenerateOutfit(app)).toBe('noAlternative');
     expect(getUsedCount(app)).toBe(0);
   });
@@ -107,7 +111,7 @@ describe('regenerateOutfit', () => {
   });
 
   it.each([
-    ['two tops', ['shirt', ...BASICS]],
+    ['two tops', ['shirt', ...BASIC_TYPES]],
     ['no shoes', ['shirt', 'jeans']],
     ['an unknown item', ['shirt', 'jeans', 'sneakers', 'unknown']],
   ])('falls back when the server returns %s', async (_, itemIds) => {
@@ -169,7 +173,7 @@ describe('selectOccasion', () => {
   });
 
   it('names what is missing, and counts nothing', async () => {
-    const app = await createAppWithOutfits([...BASICS, 'dress']);
+    const app = await createAppWithOutfits([...BASIC_TYPES, 'dress']);
     expect(await selectOccasion(app, 'party')).toBe('noOutfit');
     expect(readTodayOutfit(app).gap).toMatchObject({
       missingCategories: ['shoes'],
@@ -181,9 +185,9 @@ describe('selectOccasion', () => {
 
   it.each([
     ['party', 'sneakers', ['dress', 'sneakers']],
-    ['sports', 'jeans', BASICS],
+    ['sports', 'jeans', BASIC_TYPES],
   ])('shows a %s outfit once %s qualify', async (occasion, itemId, itemIds) => {
-    const app = await createAppWithOutfits([...BASICS, 'dress']);
+    const app = await createAppWithOutfits([...BASIC_TYPES, 'dress']);
     await selectOccasion(app, occasion);
     await qualifyItemsForOccasion(app, [itemId], occasion);
     expect(readTodayOutfit(app)).toMatchObject({ status: 'ready', outfit: { occasion, itemIds } });
@@ -201,7 +205,7 @@ describe('styleItem', () => {
   });
 
   it('shows the accessory when the garments have no alternative', async () => {
-    const app = await createAppWithOutfits([...BASICS, 'scarf']);
+    const app = await createAppWithOutfits([...BASIC_TYPES, 'scarf']);
     await styleItem(app, 'scarf');
     expect(requireDailyOutfit(app).itemIds).toContain('scarf');
   });
@@ -233,16 +237,16 @@ describe('swapItem', () => {
   });
 
   it('removes the bottom for a dress and restores one afterwards', async () => {
-    const app = await createAppWithOutfits([...BASICS, 'dress']);
+    const app = await createAppWithOutfits([...BASIC_TYPES, 'dress']);
     await swapItem(app, 't-shirt', 'dress');
     expect(requireDailyOutfit(app).itemIds).toEqual(['dress', 'sneakers']);
     await swapItem(app, 'dress', 't-shirt');
-    expect(requireDailyOutfit(app).itemIds).toEqual(BASICS);
+    expect(requireDailyOutfit(app).itemIds).toEqual(BASIC_TYPES);
   });
 
   it('replaces the second top of a planned outfit', async () => {
     const app = await createAppWithOutfits([...CLOSET, 'sweater'], {
-      outfits: [buildOutfit('planned', [...BASICS, 'shirt'])],
+      outfits: [buildOutfit('planned', [...BASIC_TYPES, 'shirt'])],
       plannedOutfits: [{ date: TEST_TODAY, outfitId: 'planned' }],
     });
     await swapItem(app, 'shirt', 'sweater');
@@ -261,7 +265,7 @@ describe('swapItem', () => {
 
 describe('saveSuggestedOutfit', () => {
   it('numbers a name that a saved outfit has', async () => {
-    const app = await createAppWithOutfits(CLOSET, { outfits: [buildOutfit('Warm Tuesday', BASICS)] });
+    const app = await createAppWithOutfits(CLOSET, { outfits: [buildOutfit('Warm Tuesday', BASIC_TYPES)] });
     await saveSuggestedOutfit(app, requireDailyOutfit(app).id);
     expect(requireDailyOutfit(app)).toMatchObject({ name: 'Warm Tuesday 2', saved: true });
   });
