@@ -27,6 +27,13 @@ describe('searchCities', () => {
     expect(searchCities(table, query)[0].name).toBe(expected);
   });
 
+  it.each([
+    ['cologne', 'Köln'],
+    ['geneva', 'Genève'],
+  ])('finds a city by its English name "%s"', (query, expected) => {
+    expect(searchCities(table, query)[0].name).toBe(expected);
+  });
+
   it('orders cities with the same name by population', () => {
     expect(getLabels('portland').slice(0, 2)).toEqual([
       'Portland, Oregon, United States',
