@@ -4,7 +4,7 @@ import heapq
 from collections.abc import Sequence
 
 from app.catalog import Occasion
-from app.recommendation.day import Day
+from app.recommendation.day import DayConditions
 from app.recommendation.item_terms import score_favorite, score_recency
 from app.recommendation.pair_terms import is_forbidden_pairing, score_pair
 from app.schemas.suggest import CandidateItem
@@ -19,7 +19,7 @@ HEADWEAR_TYPES = frozenset({"cap", "hat", "beanie"})
 BELTED_TYPES = frozenset({"jeans", "trousers"})
 
 
-def score_usefulness(accessory: CandidateItem, day: Day) -> float:
+def score_usefulness(accessory: CandidateItem, day: DayConditions) -> float:
     """Return 0 for an accessory that has no use on `day`."""
     match accessory.type:
         case "scarf" | "beanie":
@@ -36,7 +36,7 @@ def score_usefulness(accessory: CandidateItem, day: Day) -> float:
             return 0.5
 
 
-def _score_accessory(accessory: CandidateItem, day: Day) -> float:
+def _score_accessory(accessory: CandidateItem, day: DayConditions) -> float:
     return score_usefulness(accessory, day) + score_recency(accessory) + score_favorite(accessory)
 
 
@@ -55,7 +55,7 @@ def add_accessories(
     garments: Sequence[CandidateItem],
     locked_accessories: Sequence[CandidateItem],
     accessories: Sequence[CandidateItem],
-    day: Day,
+    day: DayConditions,
 ) -> list[CandidateItem]:
     """Return `garments`, `locked_accessories` and the accessories that raise the score."""
     outfit = [*garments, *locked_accessories]

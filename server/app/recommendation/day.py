@@ -17,7 +17,7 @@ def get_target_warmth(temp_c: float, offset: int = 0) -> int:
 
 
 @dataclass(frozen=True)
-class Day:
+class DayConditions:
     occasion: Occasion
     temp_c: float
     min_feels_like_c: float
@@ -31,17 +31,17 @@ class Day:
     is_outerwear_required: bool
 
 
-def build_day(request: SuggestRequest) -> Day:
+def build_day_conditions(request: SuggestRequest) -> DayConditions:
     weather = request.weather
     min_feels_like_c = weather.feels_like_c
     if weather.min_feels_like_c is not None:
         min_feels_like_c = min(min_feels_like_c, weather.min_feels_like_c)
     is_cold = min_feels_like_c < COLD_FEELS_LIKE_C
     is_wet = weather.precip_prob >= WET_PRECIP_PROB
-    # Exercise warms the body by about one step.
+    # `SPORTS` lowers `outerwear_target_warmth` by 1.
     activity_offset = -1 if request.occasion is Occasion.SPORTS else 0
     conditions = weather.conditions.lower()
-    return Day(
+    return DayConditions(
         occasion=request.occasion,
         temp_c=weather.temp_c,
         min_feels_like_c=min_feels_like_c,

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from app.catalog import Category, Occasion
-from app.recommendation.day import Day
+from app.recommendation.day import DayConditions
 from app.recommendation.harmony import get_main_color
 from app.schemas.suggest import CandidateItem
 
@@ -13,7 +13,7 @@ MAX_LIGHT_LAYER_FEELS_LIKE_C = 17
 FORMAL_OCCASIONS = (Occasion.WORK, Occasion.DATE, Occasion.PARTY)
 
 
-def score_total_warmth(garments: Sequence[CandidateItem], day: Day) -> float:
+def score_total_warmth(garments: Sequence[CandidateItem], day: DayConditions) -> float:
     """Compare the warmth of all garments, weighted by how much each covers, with the target."""
     total_weight = sum(WARMTH_WEIGHTS[item.category] for item in garments)
     warmth = sum(WARMTH_WEIGHTS[item.category] * item.warmth for item in garments) / total_weight
@@ -27,7 +27,7 @@ def score_color_count(garments: Sequence[CandidateItem]) -> float:
     return -1.0 * max(0, len(accent_names) - 2)
 
 
-def score_optional_layer(garments: Sequence[CandidateItem], day: Day) -> float:
+def score_optional_layer(garments: Sequence[CandidateItem], day: DayConditions) -> float:
     """Reward outerwear that the weather does not require only where it has a use."""
     layer = next((item for item in garments if item.category is Category.OUTERWEAR), None)
     if layer is None or day.is_outerwear_required:
@@ -39,7 +39,7 @@ def score_optional_layer(garments: Sequence[CandidateItem], day: Day) -> float:
     return 1.2 if is_useful else -3.0
 
 
-def score_garments(garments: Sequence[CandidateItem], day: Day) -> float:
+def score_garments(garments: Sequence[CandidateItem], day: DayConditions) -> float:
     return (
         score_total_warmth(garments, day)
         + score_color_count(garments)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from app.catalog import Category, Occasion
-from app.recommendation.day import Day, get_target_warmth
+from app.recommendation.day import DayConditions, get_target_warmth
 from app.recommendation.harmony import ColorRelation, get_color_relation, get_main_color
 from app.schemas.suggest import CandidateItem
 
@@ -25,9 +25,9 @@ def describe_item(item: CandidateItem) -> str:
     return f"{color.name} {noun}" if color else noun
 
 
-def _describe_pairing(top: CandidateItem, partner: CandidateItem) -> str:
-    top_name, partner_name = describe_item(top), describe_item(partner)
-    top_color, partner_color = get_main_color(top), get_main_color(partner)
+def _describe_pairing(top: CandidateItem, paired_item: CandidateItem) -> str:
+    top_name, partner_name = describe_item(top), describe_item(paired_item)
+    top_color, partner_color = get_main_color(top), get_main_color(paired_item)
     if top_color and partner_color:
         relation = get_color_relation(top_color, partner_color)
         if relation is ColorRelation.SIMILAR or top_color.name == partner_color.name:
@@ -38,13 +38,13 @@ def _describe_pairing(top: CandidateItem, partner: CandidateItem) -> str:
     return f"{top_name} with {partner_name}"
 
 
-def _describe_outerwear_cause(day: Day) -> str:
+def _describe_outerwear_cause(day: DayConditions) -> str:
     if day.is_wet:
         return "the snow" if day.is_snowy else "the rain"
     return "the cold" if get_target_warmth(day.temp_c) >= 4 else "the cooler hours"
 
 
-def _describe_day(day: Day) -> str:
+def _describe_day(day: DayConditions) -> str:
     if day.is_wet:
         adjective = "snowy" if day.is_snowy else "rainy"
     else:
@@ -53,10 +53,10 @@ def _describe_day(day: Day) -> str:
     return OCCASION_PHRASES[day.occasion].format(adjective)
 
 
-def build_reason(outfit: Sequence[CandidateItem], day: Day) -> str:
+def build_reason(outfit: Sequence[CandidateItem], day: DayConditions) -> str:
     items = {item.category: item for item in outfit}
-    partner = items.get(Category.BOTTOM, items[Category.SHOES])
-    pairing = _describe_pairing(items[Category.TOP], partner)
+    paired_item = items.get(Category.BOTTOM, items[Category.SHOES])
+    pairing = _describe_pairing(items[Category.TOP], paired_item)
     coat = items.get(Category.OUTERWEAR)
     if coat and (day.is_wet or day.is_cold):
         reason = f"{pairing}, and the {describe_item(coat)} for {_describe_outerwear_cause(day)}."

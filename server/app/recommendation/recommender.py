@@ -8,7 +8,7 @@ from app.recommendation.accessories import (
     MAX_SUGGESTION_SIZE,
     add_accessories,
 )
-from app.recommendation.day import build_day
+from app.recommendation.day import build_day_conditions
 from app.recommendation.reason import build_reason
 from app.recommendation.search import GarmentSearch, Slots, is_one_piece
 from app.schemas.suggest import CandidateItem, SuggestRequest, SuggestResponse
@@ -52,7 +52,7 @@ def _build_garment_slots(available: Slots, locked: Slots, needs_outerwear: bool)
 class OutfitRecommender:
     def recommend(self, request: SuggestRequest) -> SuggestResponse:
         """Return the best outfit and its reason, or raise `NoValidOutfitError`."""
-        day = build_day(request)
+        day = build_day_conditions(request)
         items_by_id = {item.id: item for item in request.items}
         available = _group_by_category(request.items)
         locked = _group_by_category(
@@ -70,7 +70,8 @@ class OutfitRecommender:
         ]
 
         slots = _build_garment_slots(available, locked, needs_outerwear)
-        garments = GarmentSearch(day, excluded_outfits).find_best_garments(slots, needs_outerwear)
+        search = GarmentSearch(day, excluded_outfits, locked[Category.ACCESSORY], needs_outerwear)
+        garments = search.find_best_garments(slots)
         if garments is None:
             raise NoValidOutfitError(
                 "items must include shoes and either a top and a bottom or a one-piece, "

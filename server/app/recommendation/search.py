@@ -6,7 +6,8 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 
 from app.catalog import GARMENT_TYPES, Category
-from app.recommendation.day import Day
+from app.recommendation.accessories import BELTED_TYPES
+from app.recommendation.day import DayConditions
 from app.recommendation.item_terms import is_previous_top, is_unwearable, score_item
 from app.recommendation.outfit_terms import score_garments
 from app.recommendation.pair_terms import is_forbidden_pairing, score_pair
@@ -24,17 +25,23 @@ def is_one_piece(item: CandidateItem) -> bool:
     return item.category is Category.TOP and garment_type is not None and garment_type.is_one_piece
 
 
+def lacks_belt_loops(garment: CandidateItem, accessory: CandidateItem) -> bool:
+    """Return True when `accessory` is a belt and `garment` covers the waist but cannot hold it."""
+    covers_waist = garment.category is Category.BOTTOM or is_one_piece(garment)
+    return accessory.type == "belt" and covers_waist and garment.type not in BELTED_TYPES
+
+
 class PartialOutfit(NamedTuple):
     garments: tuple[CandidateItem, ...] = ()
     score: float = 0
-    fault_count: int = 0
+    violation_count: int = 0
 
 
 class Rank(NamedTuple):
     """Compared field by field; the lowest wins."""
 
     has_previous_top: bool
-    fault_count: int
+    violation_count: int
     is_excluded: bool
     base_recency: int
     negated_score: float
@@ -44,8 +51,10 @@ class Rank(NamedTuple):
 class GarmentSearch:
     """The search of one request. `excluded_outfits` are ordered newest first."""
 
-    day: Day
+    day: DayConditions
     excluded_outfits: Sequence[Sequence[CandidateItem]]
+    locked_accessories: Sequence[CandidateItem]
+    needs_outerwear: bool
     _excluded_garment_ids: set[frozenset[str]] = field(default_factory=set, init=False)
     _base_recencies: dict[frozenset[str], int] = field(default_factory=dict, init=False)
     _item_scores: dict[str, float] = field(default_factory=dict, init=False)
@@ -57,21 +66,18 @@ class GarmentSearch:
             self._excluded_garment_ids.add(frozenset(item.id for item in garments))
             self._base_recencies[_get_base_ids(garments)] = recency
 
-    def find_best_garments(
-        self, slots: Slots, needs_outerwear: bool
-    ) -> tuple[CandidateItem, ...] | None:
+    def find_best_garments(self, slots: Slots) -> tuple[CandidateItem, ...] | None:
         """Return top, bottom, shoes and outerwear, or None when `slots` form no outfit."""
         shortlists = {
             category: self._shortlist_items(slots[category])
             for category in (*BASE_CATEGORIES, Category.OUTERWEAR)
         }
-        bases = heapq.nsmallest(BEAM_WIDTH, self._list_bases(shortlists), key=self._rank_outfit)
-        layered_outfits = [
-            self._add_garment(base, coat)
-            for base in bases
-            for coat in shortlists[Category.OUTERWEAR]
-        ]
-        outfits = layered_outfits if needs_outerwear else [*bases, *layered_outfits]
+        layers = shortlists[Category.OUTERWEAR]
+        bases = heapq.nsmallest(
+            BEAM_WIDTH, self._list_bases(shortlists), key=lambda base: self._rank_base(base, layers)
+        )
+        layered_outfits = [self._add_garment(base, layer) for base in bases for layer in layers]
+        outfits = layered_outfits if self.needs_outerwear else [*bases, *layered_outfits]
         best = min(map(self._add_outfit_terms, outfits), key=self._rank_outfit, default=None)
         return best.garments if best else None
 
@@ -90,36 +96,54 @@ class GarmentSearch:
     def _list_bases(self, shortlists: Slots) -> Iterator[PartialOutfit]:
         for top in shortlists[Category.TOP]:
             top_only = self._add_garment(PartialOutfit(), top)
-            clothes = (
+            partial_outfits = (
                 [top_only]
                 if is_one_piece(top)
                 else [self._add_garment(top_only, item) for item in shortlists[Category.BOTTOM]]
             )
-            for outfit in clothes:
+            for outfit in partial_outfits:
                 for shoes in shortlists[Category.SHOES]:
                     yield self._add_garment(outfit, shoes)
 
     def _add_garment(self, outfit: PartialOutfit, garment: CandidateItem) -> PartialOutfit:
         # A one-piece fills two slots, so that it competes fairly with a top and a bottom.
         score = outfit.score + self._item_scores[garment.id] * (2 if is_one_piece(garment) else 1)
-        fault_count = outfit.fault_count + is_unwearable(garment, self.day)
-        for other in outfit.garments:
+        violation_count = outfit.violation_count + is_unwearable(garment, self.day)
+        violation_count += any(lacks_belt_loops(garment, item) for item in self.locked_accessories)
+        for other in (*outfit.garments, *self.locked_accessories):
             pair_ids = (other.id, garment.id)
             if pair_ids not in self._pair_scores:
                 self._pair_scores[pair_ids] = score_pair(other, garment)
             score += self._pair_scores[pair_ids]
-            fault_count += is_forbidden_pairing(other, garment)
-        return PartialOutfit((*outfit.garments, garment), score, fault_count)
+            violation_count += is_forbidden_pairing(other, garment)
+        return PartialOutfit((*outfit.garments, garment), score, violation_count)
 
     def _add_outfit_terms(self, outfit: PartialOutfit) -> PartialOutfit:
         return outfit._replace(score=outfit.score + score_garments(outfit.garments, self.day))
+
+    def _rank_base(self, base: PartialOutfit, layers: Sequence[CandidateItem]) -> Rank:
+        """Count the violations that every required layer would add, so the beam avoids them."""
+        if not self.needs_outerwear:
+            return self._rank_outfit(base)
+        violation_counts = (
+            sum(is_forbidden_pairing(garment, layer) for garment in base.garments)
+            for layer in layers
+        )
+        violation_count = base.violation_count + min(violation_counts, default=0)
+        return self._rank_outfit(base._replace(violation_count=violation_count))
+
+    def _is_excluded(self, garments: Sequence[CandidateItem]) -> bool:
+        """An optional layer does not turn an excluded outfit into a new one."""
+        return frozenset(item.id for item in garments) in self._excluded_garment_ids or (
+            not self.needs_outerwear and _get_base_ids(garments) in self._excluded_garment_ids
+        )
 
     def _rank_outfit(self, outfit: PartialOutfit) -> Rank:
         garments = outfit.garments
         return Rank(
             has_previous_top=is_previous_top(garments[0]),
-            fault_count=outfit.fault_count,
-            is_excluded=frozenset(item.id for item in garments) in self._excluded_garment_ids,
+            violation_count=outfit.violation_count,
+            is_excluded=self._is_excluded(garments),
             base_recency=self._base_recencies.get(_get_base_ids(garments), 0),
             negated_score=-outfit.score,
         )

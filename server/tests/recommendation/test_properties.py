@@ -100,7 +100,7 @@ def test_reason_mentions_precipitation_exactly_when_it_is_likely(request):
 def test_previous_top_is_chosen_only_when_every_top_is_one(request):
     outfit, _ = recommend_items(request)
 
-    def has_fresh_top(items):
+    def has_non_previous_top(items):
         return any(item.category == "top" and item.days_since_last_use != 1 for item in items)
 
-    assert has_fresh_top(outfit) == has_fresh_top(request.items)
+    assert has_non_previous_top(outfit) == has_non_previous_top(request.items)

@@ -35,6 +35,34 @@ def test_warm_dry_day_gets_no_jacket():
     assert recommend_outfit([*BASICS, "jacket"]).item_ids == BASICS
 
 
+def test_warm_day_gets_no_jacket_to_avoid_a_repeat():
+    outfit = recommend_outfit([*BASICS, "jacket"], excluded_item_id_sets=[BASICS])
+    assert outfit.item_ids == BASICS
+
+
+@pytest.mark.parametrize("accessory", ["belt", "scarf"])
+def test_locked_accessory_rules_out_a_bottom_that_does_not_suit_it(accessory):
+    outfit = recommend_outfit(
+        ["t-shirt", "shorts", build_item("jeans", days_since_last_use=1), "sneakers", accessory],
+        weather=build_weather(27),
+        locked_item_ids=[accessory],
+    )
+    assert "jeans" in outfit.item_ids
+
+
+def test_locked_blazer_avoids_a_hoodie_in_a_closet_wider_than_the_beam():
+    others = [
+        build_item(type_name, id=f"{type_name}-{index}")
+        for type_name in ("jeans", "sneakers")
+        for index in range(5)
+    ]
+    outfit = recommend_outfit(
+        ["hoodie", build_item("sweater", days_since_last_use=2), "blazer", *others],
+        locked_item_ids=["blazer"],
+    )
+    assert "sweater" in outfit.item_ids
+
+
 def test_mild_work_day_gets_a_blazer():
     outfit = recommend_outfit(["shirt", "trousers", "dress shoes", "blazer"], occasion="work")
     assert "blazer" in outfit.item_ids
@@ -92,7 +120,7 @@ def test_favorite_beats_an_equal_item():
     assert "favorite" in recommend_outfit(items).item_ids
 
 
-def test_rested_item_beats_a_recent_one():
+def test_unused_item_outranks_a_recent_one():
     items = [build_item("jeans", id="recent", days_since_last_use=2), *BASICS]
     assert "jeans" in recommend_outfit(items).item_ids
 
