@@ -17,7 +17,7 @@ const { unquote } = IOSConfig.XcodeUtils;
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const MODULE_DIRECTORY = path.join(ROOT, 'modules/togs-widget');
 const APP_GROUP = 'group.app.togs.wardrobe';
-const EXTENSION = 'TogsWidgetExtension';
+const EXTENSION_TARGET_NAME = 'TogsWidgetExtension';
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'togs-prebuild-'));
 const resolvePath = (...segments) => path.join(projectDirectory, ...segments);
@@ -98,7 +98,7 @@ describe('iOS project', () => {
       targets.map(([, { name, productType }]) => [unquote(name), unquote(productType)]),
       [
         ['Togs', 'com.apple.product-type.application'],
-        [EXTENSION, 'com.apple.product-type.app-extension'],
+        [EXTENSION_TARGET_NAME, 'com.apple.product-type.app-extension'],
       ],
     );
   });
@@ -110,44 +110,46 @@ describe('iOS project', () => {
   it('embeds the extension before the script phases', () => {
     const app = findTarget('Togs');
     const phaseNames = app.buildPhases.map(({ comment }) => comment);
-    assert.deepEqual(listPhaseFiles(app, 'PBXCopyFilesBuildPhase', 'Copy Files'), [`${EXTENSION}.appex`]);
+    assert.deepEqual(listPhaseFiles(app, 'PBXCopyFilesBuildPhase', 'Copy Files'), [
+      `${EXTENSION_TARGET_NAME}.appex`,
+    ]);
     assert.equal(phaseNames.indexOf('Copy Files'), phaseNames.indexOf('Resources') + 1);
   });
 
   it('compiles every extension source and the shared storage file', () => {
     const expected = [...readdirSync(path.join(MODULE_DIRECTORY, 'ios-extension')), 'WidgetStorage.swift'];
-    const sources = listPhaseFiles(findTarget(EXTENSION), 'PBXSourcesBuildPhase', 'Sources');
+    const sources = listPhaseFiles(findTarget(EXTENSION_TARGET_NAME), 'PBXSourcesBuildPhase', 'Sources');
     assert.deepEqual(sources.sort(), expected.sort());
-    for (const name of sources) assert.ok(existsSync(resolvePath('ios', EXTENSION, name)), name);
+    for (const name of sources) assert.ok(existsSync(resolvePath('ios', EXTENSION_TARGET_NAME, name)), name);
   });
 
   it('bundles the fonts that the extension declares', () => {
     assert.deepEqual(
-      listPhaseFiles(findTarget(EXTENSION), 'PBXResourcesBuildPhase', 'Resources'),
-      readPlist(`ios/${EXTENSION}/${EXTENSION}-Info.plist`).UIAppFonts,
+      listPhaseFiles(findTarget(EXTENSION_TARGET_NAME), 'PBXResourcesBuildPhase', 'Resources'),
+      readPlist(`ios/${EXTENSION_TARGET_NAME}/${EXTENSION_TARGET_NAME}-Info.plist`).UIAppFonts,
     );
   });
 
   it('points both configurations of the extension at its own identifier and files', () => {
     for (const buildConfiguration of ['Debug', 'Release']) {
-      const options = { targetName: EXTENSION, buildConfiguration };
+      const options = { targetName: EXTENSION_TARGET_NAME, buildConfiguration };
       const { buildSettings } = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(project, options);
       assert.equal(unquote(buildSettings.PRODUCT_BUNDLE_IDENTIFIER), 'app.togs.wardrobe.widget');
-      assert.equal(unquote(buildSettings.PRODUCT_NAME), EXTENSION);
+      assert.equal(unquote(buildSettings.PRODUCT_NAME), EXTENSION_TARGET_NAME);
       assert.ok(existsSync(resolvePath('ios', unquote(buildSettings.INFOPLIST_FILE))));
       assert.ok(existsSync(resolvePath('ios', unquote(buildSettings.CODE_SIGN_ENTITLEMENTS))));
     }
   });
 
   it('entitles both targets to the App Group and to nothing else', () => {
-    for (const name of ['Togs', EXTENSION]) {
+    for (const name of ['Togs', EXTENSION_TARGET_NAME]) {
       const entitlements = { ...readPlist(`ios/${name}/${name}.entitlements`) };
       assert.deepEqual(entitlements, { 'com.apple.security.application-groups': [APP_GROUP] });
     }
   });
 
   it('gives both targets the same App Group and versions', () => {
-    const extensionInfoPlist = readPlist(`ios/${EXTENSION}/${EXTENSION}-Info.plist`);
+    const extensionInfoPlist = readPlist(`ios/${EXTENSION_TARGET_NAME}/${EXTENSION_TARGET_NAME}-Info.plist`);
     assert.equal(infoPlist.TogsAppGroup, APP_GROUP);
     for (const key of ['TogsAppGroup', 'CFBundleShortVersionString', 'CFBundleVersion']) {
       assert.equal(extensionInfoPlist[key], infoPlist[key], key);

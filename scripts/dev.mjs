@@ -27,7 +27,7 @@ const serverOptions = {
     // The browser preview has another origin, and a phone connects over the local network.
     CORS_ORIGINS: '*',
     HOST: '0.0.0.0',
-    PORT: process.env.TOGS_SERVER_PORT || '8000',
+    PORT: '8000',
   },
 };
 
@@ -48,8 +48,10 @@ function stopChildren() {
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopChildren);
 for (const child of children) {
-  child.on('exit', (exitCode) => {
-    process.exitCode ||= exitCode ?? 0;
+  child.on('exit', (exitCode, signal) => {
+    const hasCrashed = signal !== null && signal !== 'SIGINT' && !child.killed;
+    if (hasCrashed) console.error(`${child.spawnargs.join(' ')} was terminated by ${signal}`);
+    process.exitCode ||= hasCrashed ? 1 : (exitCode ?? 0);
     stopChildren();
   });
 }

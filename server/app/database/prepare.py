@@ -23,7 +23,7 @@ def prepare_database(url: URL) -> None:
     try:
         command.upgrade(config, "head")
     except OperationalError:
-        # libpq has no error code for a missing database, so look it up before giving up.
+        # libpq has no error code for a missing database, so query `pg_database` and retry.
         _create_database_if_missing(url)
         command.upgrade(config, "head")
 

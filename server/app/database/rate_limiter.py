@@ -30,7 +30,9 @@ class RateLimiter:
         """
         if not self._database.is_available:
             return None
-        client_key = hmac.digest(self._secret, _get_subscriber(client_address).encode(), "sha256")
+        client_key = hmac.digest(
+            self._secret, _normalize_client_address(client_address).encode(), "sha256"
+        )
         try:
             request_count, remaining_time = await self._database.run_query(
                 lambda session: _increment_window(session, client_key), self._timeout_seconds
@@ -44,7 +46,7 @@ class RateLimiter:
         await self._database.run_query(lambda session: session.exec(statement))
 
 
-def _get_subscriber(client_address: str) -> str:
+def _normalize_client_address(client_address: str) -> str:
     """Reduce an IPv6 address to its /64 prefix, since one subscriber holds all of that network."""
     try:
         address = IPv6Address(client_address)
