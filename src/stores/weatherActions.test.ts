@@ -2,6 +2,7 @@ import { buildSnapshot, TEST_NOW } from '../../dev/testing/records';
 import { createTestApp, type TestApp, type TestAppOptions } from '../../dev/testing/testApp';
 import { MINUTE_MS } from '../domain/dates';
 import { refreshClock } from './clockActions';
+import { deleteAllData } from './deleteAllActions';
 import { updateSettings } from './settingsActions';
 import {
   refreshWeather,
@@ -151,7 +152,34 @@ it('discards a late response for the previous location', async () => {
   expect(getSnapshot(app).cityName).toBe('Oslo');
 });
 
-it('refreshes the last location without accessing the location service', async () => {
+it('does not send the last position after the permission is revoked', async () => {
+  const app = await createTestApp({ ...CACHED, now: new Date(2027, 0, 12, 12) });
+  app.services.location.permission = 'blocked';
+
+  await refreshWeatherForLastLocation(app);
+
+  expect(getSnapshot(app).id).toBe('cached');
+});
+
+it('stores no position after all data is deleted', async () => {
+  const app = await createStartedApp();
+
+  await deleteAllData(app);
+  await flushPromises();
+
+  expect(getSnapshot(app)).toBeNull();
+});
+
+it('fetches the forecast when onboarding completes', async () => {
+  const app = await createStartedApp({ settings: { hasCompletedOnboarding: false } });
+
+  await updateSettings(app, { hasCompletedOnboarding: true });
+  await flushPromises();
+
+  expect(getSnapshot(app).cityName).toBe('London');
+});
+
+it('refreshes the last location without reading the position', async () => {
   const app = await createTestApp({ ...CACHED, now: new Date(2027, 0, 12, 12) });
   const getPosition = jest.spyOn(app.services.location, 'getPosition');
 

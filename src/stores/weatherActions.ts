@@ -14,19 +14,21 @@ const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 type LocationResolver = (app: AppContext) => Promise<WeatherLocation | null>;
 
-const getLastLocation: LocationResolver = async ({ data }) => {
+const getLastLocation: LocationResolver = async ({ data, services }) => {
   const { settings, weatherSnapshot: snapshot } = data.getState();
-  return (
-    settings.manualCity ?? (snapshot && { lat: snapshot.lat, lon: snapshot.lon, name: snapshot.cityName })
-  );
+  if (settings.manualCity) return settings.manualCity;
+  // The snapshot holds the phone's last position, which must not be sent once the permission is revoked.
+  if (!snapshot || (await services.location.getPermission()) !== 'granted') return null;
+  return { lat: snapshot.lat, lon: snapshot.lon, name: snapshot.cityName };
 };
 
 const getCurrentLocation: LocationResolver = async (app) => {
   const locationPermission = await app.services.location.getPermission();
   app.weather.setState({ locationPermission });
-  const { manualCity } = app.data.getState().settings;
+  const { manualCity, hasCompletedOnboarding } = app.data.getState().settings;
   if (manualCity) return manualCity;
-  if (locationPermission !== 'granted') return null;
+  // Onboarding also follows Delete all data, after which no position may be stored.
+  if (locationPermission !== 'granted' || !hasCompletedOnboarding) return null;
   return (await app.services.location.getPosition()) ?? getLastLocation(app);
 };
 
@@ -68,7 +70,7 @@ export function refreshWeather(app: AppContext, { isForced = false } = {}): Prom
   return runRefresh(app, getCurrentLocation, isForced);
 }
 
-/** Does not access the phone's location, so it can run in the background. Never rejects. */
+/** Does not read the phone's position, so it can run in the background. Never rejects. */
 export function refreshWeatherForLastLocation(app: AppContext): Promise<void> {
   return runRefresh(app, getLastLocation, false);
 }
@@ -96,8 +98,9 @@ export function startWeatherRefresh(app: AppContext): () => void {
   void refreshWeather(app);
   const unsubscribeFromData = app.data.subscribe((state, previous) => {
     const hasCityChanged = state.settings.manualCity !== previous.settings.manualCity;
-    const wasSnapshotDeleted = state.weatherSnapshot === null && previous.weatherSnapshot !== null;
-    if (hasCityChanged || wasSnapshotDeleted) void refreshWeather(app);
+    const hasOnboardingChanged =
+      state.settings.hasCompletedOnboarding !== previous.settings.hasCompletedOnboarding;
+    if (hasCityChanged || hasOnboardingChanged) void refreshWeather(app);
   });
   const unsubscribeFromSession = app.session.subscribe((state, previous) => {
     const hasReconnected = state.isOnline && !previous.isOnline;
