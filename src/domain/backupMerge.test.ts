@@ -69,3 +69,13 @@ it('clears an imported reason that names an item which the phone has edited sinc
 
   expect(mergeBackup(data, backup).outfits.get('outfit').reason).toBeNull();
 });
+
+it('keeps the city that was entered on this phone when it restores the settings', () => {
+  const manualCity = { name: 'Oslo', lat: 59.91, lon: 10.75 };
+  const emptyData = buildData({});
+  const data = { ...emptyData, settings: { ...emptyData.settings, manualCity } };
+
+  expect(mergeBackup(data, buildBackup({ items }, { manualCity: null })).settings.manualCity).toEqual(
+    manualCity,
+  );
+});

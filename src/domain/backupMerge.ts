@@ -2,9 +2,11 @@ import type { Backup, ImportPreview } from '../types/backup';
 import type { WearRecord, WornOutfit } from '../types/calendar';
 import type { Item } from '../types/item';
 import type { Outfit } from '../types/outfit';
+import type { Settings } from '../types/settings';
 import type { StoredData } from '../types/storedData';
 import { getImagePaths } from './garments';
 import { repairReferences } from './maintenance';
+import { getIdSetKey } from './records';
 import { clearOutdatedReasons } from './suggestion/reasons';
 
 type MergeRecord<Value> = (local: Value, imported: Value) => Value;
@@ -28,7 +30,7 @@ function mergeOutfit(local: Outfit, imported: Outfit): Outfit {
 }
 
 function getWornOutfitKey({ outfitId, itemIds }: WornOutfit): string {
-  return outfitId ?? [...itemIds].sort().join();
+  return outfitId ?? getIdSetKey(itemIds);
 }
 
 function mergeWearRecord(local: WearRecord, imported: WearRecord): WearRecord {
@@ -41,7 +43,17 @@ function shouldRestoreSettings(data: StoredData): boolean {
   return data.items.size === 0;
 }
 
-/** Adds what the phone lacks. It deletes nothing, and where both have a record the phone's wins. */
+/** A city that was entered on this phone is newer than the backup's location setting. */
+function restoreSettings(settings: Settings, backup: Backup): Settings {
+  const restored = { ...settings, ...backup.settings };
+  return {
+    ...restored,
+    manualCity: settings.manualCity ?? restored.manualCity,
+    hasCompletedOnboarding: settings.hasCompletedOnboarding,
+  };
+}
+
+/** Adds the records that `data` lacks and deletes none. On a key conflict, `data` takes precedence. */
 export function mergeBackup(data: StoredData, backup: Backup): StoredData {
   const items = mergeCollection(data.items, backup.items);
   // A backup has dangling references when a record was in quarantine during the export.
@@ -54,9 +66,7 @@ export function mergeBackup(data: StoredData, backup: Backup): StoredData {
     wearRecords: mergeCollection(data.wearRecords, imported.wearRecords, mergeWearRecord),
     plannedOutfits: mergeCollection(data.plannedOutfits, imported.plannedOutfits),
     dailySuggestions: mergeCollection(data.dailySuggestions, imported.dailySuggestions),
-    settings: shouldRestoreSettings(data)
-      ? { ...data.settings, ...backup.settings, hasCompletedOnboarding: data.settings.hasCompletedOnboarding }
-      : data.settings,
+    settings: shouldRestoreSettings(data) ? restoreSettings(data.settings, backup) : data.settings,
   };
 }
 

@@ -21,6 +21,10 @@ const getMatchingIds = (changes) =>
   filterItems(items, { ...EMPTY_FILTER, ...changes }).map((item) => item.id);
 
 describe('filterItems', () => {
+  it('does not find shorts for "shoes"', () => {
+    expect(filterItems([buildItem('shorts', 'shorts')], { ...EMPTY_FILTER, query: 'shoes' })).toEqual([]);
+  });
+
   it('hides archived items by default', () => {
     expect(getMatchingIds({})).toEqual(['shirt', 'sweater', 'dress']);
   });

@@ -58,7 +58,7 @@ export function filterItems(items: readonly Item[], filter: ClosetFilter): Item[
   const words = normalizeSearchText(filter.query)
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => (word.length > 3 ? word.replace(/e?s$/, '') : word));
+    .map((word) => (word.length > 3 ? word.replace(/(ss|sh|ch|x)es$|s$/, '$1') : word));
   return items.filter(
     (item) =>
       hasStatus(item, status) &&

@@ -28,10 +28,10 @@ interface AdviceOptions {
 const PRECIPITATION_NOUNS: Partial<Record<WeatherIcon, string>> = { snow: 'snow', thunderstorm: 'storms' };
 
 function describePrecipitation(outlook: WeatherOutlook, uses24HourClock: boolean): string {
-  const firstWetHour = outlook.hours.find((hour) => hour.precipProb >= OUTERWEAR_PRECIP_PROB);
-  const noun = PRECIPITATION_NOUNS[(firstWetHour ?? outlook).icon] ?? 'rain';
-  if (!firstWetHour || firstWetHour === outlook.hours[0]) return `${noun} likely now`;
-  const { time } = firstWetHour;
+  const firstPrecipitationHour = outlook.hours.find((hour) => hour.precipProb >= OUTERWEAR_PRECIP_PROB);
+  const noun = PRECIPITATION_NOUNS[(firstPrecipitationHour ?? outlook).icon] ?? 'rain';
+  if (!firstPrecipitationHour || firstPrecipitationHour === outlook.hours[0]) return `${noun} likely now`;
+  const { time } = firstPrecipitationHour;
   return `${noun} from ${uses24HourClock ? formatClockTime(time, true) : formatHour(time, false)}`;
 }
 

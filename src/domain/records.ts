@@ -32,3 +32,8 @@ export function compareNewestFirst(first: { createdAt: string }, second: { creat
   if (first.createdAt === second.createdAt) return 0;
   return first.createdAt < second.createdAt ? 1 : -1;
 }
+
+/** Returns a key that is equal for the same `ids` in any order. */
+export function getIdSetKey(ids: readonly string[]): string {
+  return [...ids].sort().join();
+}

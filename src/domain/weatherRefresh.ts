@@ -15,12 +15,15 @@ export function isSnapshotExpired(snapshot: WeatherSnapshot, now: Date): boolean
   return Math.abs(now.getTime() - Date.parse(snapshot.fetchedAt)) > MAX_SNAPSHOT_AGE_MS;
 }
 
+export function isSnapshotForLocation(snapshot: WeatherSnapshot, location: WeatherLocation): boolean {
+  if (location.name !== undefined && location.name !== snapshot.cityName) return false;
+  return getDistanceKm(snapshot, location) <= MAX_SNAPSHOT_DISTANCE_KM;
+}
+
 export function needsWeatherRefresh(
   snapshot: WeatherSnapshot | null,
   location: WeatherLocation,
   now: Date,
 ): boolean {
-  if (!snapshot || isSnapshotExpired(snapshot, now)) return true;
-  if (location.name !== undefined && location.name !== snapshot.cityName) return true;
-  return getDistanceKm(snapshot, location) > MAX_SNAPSHOT_DISTANCE_KM;
+  return !snapshot || isSnapshotExpired(snapshot, now) || !isSnapshotForLocation(snapshot, location);
 }

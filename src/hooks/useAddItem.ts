@@ -68,9 +68,7 @@ export function useAddItem(): AddItemActions {
   }
 
   function resumeDrafts(): void {
-    const [draftId, secondDraftId] = app.data.getState().drafts.keys();
-    if (draftId && !secondDraftId) navigation.navigate('AddItem', { draftId });
-    else navigation.navigate('BulkAdd');
+    navigation.navigate('BulkAdd');
   }
 
   return { openAddMenu, takePhoto, choosePhotos, resumeDrafts, checkItemLimit };

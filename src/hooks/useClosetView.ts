@@ -26,14 +26,15 @@ interface ClosetView {
 }
 
 export function useClosetView(): ClosetView {
-  const items = useData((data) => data.items);
+  // Deferred so that an edit on another screen shows before the closet is sorted again.
+  const items = useDeferredValue(useData((data) => data.items));
   const wear = useWearSummaries();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [category, setCategory] = useState<Category | null>(null);
   const [sortOrder, setSortOrder] = useState<ClosetSortOrder>('newest');
 
   const allItems = useMemo(() => sortItems(items.values(), sortOrder, wear), [items, sortOrder, wear]);
-  // Deferred so that a keystroke shows before the search runs.
+  // Deferred so that a filter's chip shows before the items are filtered.
   const appliedFilter = useDeferredValue(filter);
   const matchingItems = useMemo(() => filterItems(allItems, appliedFilter), [allItems, appliedFilter]);
   const visibleItems = useMemo(

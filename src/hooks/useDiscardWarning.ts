@@ -22,10 +22,10 @@ export function useDiscardWarning({
 }: DiscardWarningOptions): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const isLeavingAllowed = useRef(false);
+  const isGuardDisabled = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (!isLeavingAllowed.current) {
+    if (!isGuardDisabled.current) {
       const isConfirmed = await confirm({
         title,
         message,
@@ -39,7 +39,7 @@ export function useDiscardWarning({
     navigation.dispatch(data.action);
   });
 
-  return function allowLeaving() {
-    isLeavingAllowed.current = true;
+  return function disableRemovalGuard() {
+    isGuardDisabled.current = true;
   };
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 
 import { buildPhoto, CORRUPT_PHOTO } from '../../dev/fakes/fakePhotoService';
 import { flushPromises, openTab, pressControl, renderApp } from '../../dev/testing/renderApp';
+import { resumeAnalysis } from '../stores/analysisQueue';
 
 const getItems = (app) => [...app.data.getState().items.values()];
 
@@ -44,6 +45,15 @@ it('shows the progress steps and can save as pending meanwhile', async () => {
   await pressControl('Save now, finish later');
 
   expect(getItems(app)).toMatchObject([{ aiStatus: 'pending' }]);
+});
+
+it('keeps the form on screen while a paused analysis is retried', async () => {
+  const app = await takePhoto(({ api }) => (api.behavior = 'timeout'));
+  app.services.api.behavior = 'deferred';
+
+  await act(async () => resumeAnalysis(app));
+
+  expect(screen.getByLabelText('Brand')).toBeOnTheScreen();
 });
 
 it('refuses to save without a category after a failed detection', async () => {

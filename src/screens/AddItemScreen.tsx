@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '../components/common/Button';
 import { StackHeader } from '../components/common/Headers';
@@ -10,7 +10,7 @@ import { useToast } from '../components/common/ToastProvider';
 import { AnalysisProgress } from '../components/itemForm/AnalysisProgress';
 import { ItemForm } from '../components/itemForm/ItemForm';
 import { findItemOrDraft } from '../domain/drafts';
-import { useWaitReason } from '../hooks/useAnalysisStatus';
+import { useAnalysisPauseReason } from '../hooks/useAnalysisStatus';
 import { useApp, useData } from '../hooks/useApp';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useItemForm } from '../hooks/useItemForm';
@@ -20,6 +20,7 @@ import { useSaveAction } from '../hooks/useSaveAction';
 import { useSaveDrafts } from '../hooks/useSaveDrafts';
 import type { PickedPhoto } from '../services/photoService';
 import { discardDrafts } from '../stores/draftActions';
+import { removeTemporaryFile } from '../stores/imageActions';
 import { saveItemChanges } from '../stores/itemEditActions';
 import type { Item } from '../types/item';
 import type { StackScreenProps } from '../types/navigation';
@@ -32,17 +33,19 @@ function DraftReview({ draft }: { draft: Item }): ReactElement {
   const showToast = useToast();
   const runSave = useSaveAction();
   const capturePhotos = useContinuousCapture();
-  const waitReason = useWaitReason();
+  const pauseReason = useAnalysisPauseReason();
   const form = useItemForm(draft);
-  const allowLeaving = useDiscardWarning({
+  const disableRemovalGuard = useDiscardWarning({
     hasChanges: true,
     title: 'Discard this item?',
     message: "It isn't in your closet yet, so the photo and its details will be removed.",
     onDiscard: () => runSave(discardDrafts(app, [draft.id])),
   });
-  const saveDrafts = useSaveDrafts(allowLeaving);
-  // A retry must not take away a form that the user has started to fill in.
-  const showsProgress = form.storedItem.aiStatus === 'pending' && !waitReason && !form.hasChanges;
+  const saveDrafts = useSaveDrafts(disableRemovalGuard);
+  // An automatic retry must not replace the form, which may hold typed text.
+  const [hasPaused, setHasPaused] = useState(false);
+  if (pauseReason && !hasPaused) setHasPaused(true);
+  const showsProgress = form.storedItem.aiStatus === 'pending' && !hasPaused && !form.hasChanges;
 
   async function saveToCloset(): Promise<void> {
     if (await form.saveChanges()) await saveDrafts([draft.id]);
@@ -52,14 +55,16 @@ function DraftReview({ draft }: { draft: Item }): ReactElement {
     try {
       await saveItemChanges(app, draft.id, { fieldEdits: [], photoEdits: { replacement } });
       form.setPhotoEdits({});
+      setHasPaused(false);
     } catch {
       showToast(PHOTO_FAILED_MESSAGE);
+      await removeTemporaryFile(app, replacement.uri);
     }
   }
 
   async function switchToBulkAdd(): Promise<void> {
     if (form.hasChanges && !(await form.saveChanges())) return;
-    allowLeaving();
+    disableRemovalGuard();
     navigation.dispatch(StackActions.replace('BulkAdd'));
     await capturePhotos();
   }

@@ -49,3 +49,22 @@ it('plans a saved outfit for a future day', async () => {
   await pressControl('Monday, Everyday');
   expect(app.data.getState().plannedOutfits.get('2027-01-20').outfitId).toBe('Monday');
 });
+
+it('keeps the link to the worn outfit when its items are confirmed unchanged', async () => {
+  const app = await openDay('5 January 2027, outfit worn');
+  await pressControl('Change');
+  await pressControl('Done, 2 items');
+  expect(app.data.getState().wearRecords.get('2027-01-05')).toEqual(wearRecord);
+});
+
+it('plans an outfit that is created for a future day', async () => {
+  await openDay('20 January 2027');
+  await pressControl('Plan an outfit');
+  await pressControl('Create a new outfit');
+  await pressControl('black shirt', 'checkbox');
+  await pressControl('black jeans', 'checkbox');
+  await pressControl('Done, 2 items');
+  await pressControl('Save outfit');
+  await pressControl('Save');
+  expect(screen.getByText('Planned: My outfit')).toBeOnTheScreen();
+});

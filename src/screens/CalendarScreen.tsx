@@ -21,7 +21,7 @@ import { usePlannedOutfit } from '../hooks/usePlannedOutfit';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { playSuccessHaptic } from '../services/haptics';
 import { planOutfit, removePlannedOutfit } from '../stores/outfitActions';
-import { markOutfitWorn, setWornOutfit } from '../stores/wearActions';
+import { markOutfitWorn, setWornItems, setWornOutfit } from '../stores/wearActions';
 import { SPACING } from '../styles/metrics';
 import type { WornOutfit } from '../types/calendar';
 import type { StackScreenProps } from '../types/navigation';
@@ -59,7 +59,7 @@ export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): Re
   };
   const createOutfit = (): void => {
     closeSheet();
-    navigation.navigate('OutfitCanvas');
+    navigation.navigate('OutfitCanvas', { plannedDate: date });
   };
   const getWornTitle = ({ outfitId }: WornOutfit): string => {
     const outfit = outfitId === null ? undefined : outfits.get(outfitId);
@@ -134,9 +134,7 @@ export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): Re
         <OutfitItemsSheet
           title="What did you wear?"
           initialItemIds={wornOutfits[openSheet.index]?.itemIds ?? []}
-          onDone={(itemIds) =>
-            saveAndClose(setWornOutfit(app, date, openSheet.index, { outfitId: null, itemIds }))
-          }
+          onDone={(itemIds) => saveAndClose(setWornItems(app, date, openSheet.index, itemIds))}
           onClose={closeSheet}
         />
       )}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { buildItem, buildOutfit } from '../../dev/testing/records';
@@ -52,6 +52,20 @@ it('deletes the items selected with a long press', async () => {
   await pressControl('Delete');
   await pressControl('Delete');
   expect([...app.data.getState().items.keys()]).toEqual(['sweater']);
+});
+
+it('keeps the selection when the finger lifts after a long press', async () => {
+  await openCloset();
+  await userEvent.longPress(screen.getByRole('button', { name: 'black shirt' }), { duration: 600 });
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
+it('forgets a selection that a category filter has hidden', async () => {
+  await openCloset();
+  fireEvent(screen.getByRole('button', { name: 'black shirt' }), 'longPress');
+  await pressControl(/^Outerwear/, 'radio');
+  await pressControl(/^All/, 'radio');
+  expect(screen.queryByText('1 selected')).toBeNull();
 });
 
 it('keeps the item when the user declines to delete an outfit left with one item', async () => {

@@ -49,6 +49,8 @@ export function ClosetScreen(): ReactElement {
   // Only visible items count as selected, so that an action never affects an item that a filter hides.
   const selectedItems = visibleItems.filter((item) => selectedIds.includes(item.id));
   const isSelecting = selectedItems.length > 0;
+  // Once a filter hides the whole selection, it must not return with the next filter.
+  if (!isSelecting && selectedIds.length > 0) setSelectedIds([]);
   const isEmpty = allItems.length === 0;
   const clearSelection = useCallback(() => setSelectedIds([]), []);
   const toggleSelection = useCallback((item: Item) => setSelectedIds((ids) => toggleValue(ids, item.id)), []);
@@ -122,7 +124,13 @@ export function ClosetScreen(): ReactElement {
           bottomPadding={FLOATING_BUTTON_CLEARANCE}
           renderEntry={(item) =>
             isSelecting ? (
-              <ItemTile item={item} isSelected={selectedIds.includes(item.id)} onPress={toggleSelection} />
+              // Without `onLongPress`, releasing the press that began the selection would count as a tap.
+              <ItemTile
+                item={item}
+                isSelected={selectedIds.includes(item.id)}
+                onPress={toggleSelection}
+                onLongPress={toggleSelection}
+              />
             ) : (
               <ItemTile item={item} onPress={openItem} onLongPress={startSelection} />
             )

@@ -12,6 +12,7 @@ import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useItemForm } from '../hooks/useItemForm';
 import { playSuccessHaptic } from '../services/haptics';
+import type { PickedPhoto } from '../services/photoService';
 import { removeTemporaryFile } from '../stores/imageActions';
 import type { Item } from '../types/item';
 import type { StackScreenProps } from '../types/navigation';
@@ -23,15 +24,20 @@ function ItemEditor({ item }: { item: Item }): ReactElement {
   const closeScreen = useCloseScreen();
   const form = useItemForm(item);
   const { replacement } = form.photoEdits;
-  const allowLeaving = useDiscardWarning({
+  const disableRemovalGuard = useDiscardWarning({
     hasChanges: form.hasChanges,
     onDiscard: () => replacement && removeTemporaryFile(app, replacement.uri),
   });
 
+  function replacePhoto(photo: PickedPhoto): void {
+    if (replacement) void removeTemporaryFile(app, replacement.uri);
+    form.setPhotoEdits({ replacement: photo });
+  }
+
   async function saveAndClose(): Promise<void> {
     if (!(await form.saveChanges())) return;
     playSuccessHaptic();
-    allowLeaving();
+    disableRemovalGuard();
     closeScreen();
   }
 
@@ -41,7 +47,7 @@ function ItemEditor({ item }: { item: Item }): ReactElement {
       header={header}
       footer={<Button label="Save changes" isLoading={form.isSaving} onPress={saveAndClose} />}
     >
-      <ItemForm form={form} onReplacePhoto={(photo) => form.setPhotoEdits({ replacement: photo })} />
+      <ItemForm form={form} onReplacePhoto={replacePhoto} />
     </Screen>
   );
 }

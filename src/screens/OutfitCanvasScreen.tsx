@@ -21,7 +21,7 @@ import { useCloseScreen } from '../hooks/useCloseScreen';
 import { useDiscardWarning } from '../hooks/useDiscardWarning';
 import { useSaveAction } from '../hooks/useSaveAction';
 import { playSuccessHaptic } from '../services/haptics';
-import { saveCanvasOutfit, type OutfitDetails } from '../stores/outfitActions';
+import { planOutfit, saveCanvasOutfit, type OutfitDetails } from '../stores/outfitActions';
 import { SPACING } from '../styles/metrics';
 import type { StackScreenProps } from '../types/navigation';
 import { MIN_OUTFIT_SIZE, type Placement } from '../types/outfit';
@@ -41,7 +41,7 @@ export function OutfitCanvasScreen({ route }: StackScreenProps<'OutfitCanvas'>):
   const [hasChanges, setHasChanges] = useState(false);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'items' | 'details' | null>(outfit ? null : 'items');
-  const allowLeaving = useDiscardWarning({ hasChanges });
+  const disableRemovalGuard = useDiscardWarning({ hasChanges });
 
   const items = useMemo(() => getRecords(allItems, itemIds), [allItems, itemIds]);
   const placements = useMemo(() => customPlacements ?? arrangeFlatLay(items), [customPlacements, items]);
@@ -67,8 +67,10 @@ export function OutfitCanvasScreen({ route }: StackScreenProps<'OutfitCanvas'>):
   };
   const saveOutfit = async ({ name, occasion }: OutfitDetails): Promise<void> => {
     if (!(await runSave(saveCanvasOutfit(app, outfitId, placements, { name, occasion })))) return;
+    const plannedDate = route.params?.plannedDate;
+    if (plannedDate && !(await runSave(planOutfit(app, plannedDate, outfitId)))) return;
     playSuccessHaptic();
-    allowLeaving();
+    disableRemovalGuard();
     closeScreen();
   };
 

@@ -16,7 +16,7 @@ async function openPaywall(billingState = {}) {
 
 it('names the limit that was reached', async () => {
   await openPaywall();
-  expect(screen.getByText('Your closet has all 30 of its free items.')).toBeOnTheScreen();
+  expect(screen.getByText('The free closet holds 30 items.')).toBeOnTheScreen();
 });
 
 it('continues the interrupted action after a purchase', async () => {

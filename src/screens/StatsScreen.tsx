@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/common/Button';
@@ -16,6 +16,7 @@ import { useAddItem } from '../hooks/useAddItem';
 import { useApp, useData, useIsPremium } from '../hooks/useApp';
 import { useStatistics } from '../hooks/useStatistics';
 import { SPACING } from '../styles/metrics';
+import type { ItemListKind } from '../types/navigation';
 
 const LIST_KINDS = ['unworn', 'mostWorn', 'leastWorn', 'costPerWear'] as const;
 
@@ -25,6 +26,8 @@ export function StatsScreen(): ReactElement {
   const isPremium = useIsPremium();
   const loggedDayCount = useData((data) => data.wearRecords.size);
   const { openAddMenu } = useAddItem();
+  // The rankings start below the first screenful, so they render after it.
+  const rankingKinds = useDeferredValue<readonly ItemListKind[]>(LIST_KINDS, []);
   const { itemCount, rotationRatio, averageCostPerWear } = statistics;
   const header = <TabHeader title="Stats" />;
 
@@ -52,7 +55,7 @@ export function StatsScreen(): ReactElement {
   const details = (
     <>
       <ColorChart familyCounts={statistics.colorFamilyCounts} />
-      {LIST_KINDS.map((kind) => (
+      {rankingKinds.map((kind) => (
         <ItemListPreview key={kind} kind={kind} entries={statistics[kind]} />
       ))}
     </>

@@ -1,5 +1,6 @@
 import { SHIRT_ANALYSIS } from '../../dev/fakes/fakeWardrobeApi';
 import { buildPendingItem, expectFilesToMatchRecords } from '../../dev/testing/items';
+import { buildItem, buildOutfit } from '../../dev/testing/records';
 import { createTestApp, restartTestApp } from '../../dev/testing/testApp';
 import { MINUTE_MS } from '../domain/dates';
 import { retryAnalysis, startAnalysisQueue } from './analysisQueue';
@@ -35,6 +36,15 @@ afterEach(() => {
 });
 
 describe('outcomes', () => {
+  it('clears a reason that describes the item before its detection', async () => {
+    await startQueue({
+      items: [buildPendingItem('a'), buildItem('jeans', 'jeans')],
+      outfits: [buildOutfit('outfit', ['a', 'jeans'], { reason: 'Top with black jeans.' })],
+    });
+
+    expect(app.data.getState().outfits.get('outfit').reason).toBeNull();
+  });
+
   it('stores the tags, the cut-out and a thumbnail of the cut-out', async () => {
     await startQueue();
 

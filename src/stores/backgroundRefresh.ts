@@ -7,7 +7,7 @@ import { refreshWeatherForLastLocation } from './weatherActions';
 import { publishWidget } from './widgetActions';
 
 async function refreshInBackground(app: AppContext): Promise<void> {
-  if (app.session.getState().loadStatus !== 'ready') await loadData(app);
+  await loadData(app);
   // Publishing the empty defaults would erase a correct widget and schedule.
   if (app.session.getState().loadStatus === 'failed') throw new Error('The stored data failed to load');
   if (!app.data.getState().settings.hasCompletedOnboarding) return;

@@ -54,6 +54,14 @@ describe('prepareDailyOutfits', () => {
     expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual(itemIds);
   });
 
+  it('keeps the garments that an early riser saw when the forecast changes later', async () => {
+    const app = await createAppWithOutfits(CLOSET_TYPES);
+    await changeWeather(app, {}, new Date(2027, 0, 13, 6, 45));
+    const { itemIds } = requireDailyOutfit(app, TEST_TOMORROW);
+    await changeWeather(app, { tempC: 8 }, new Date(2027, 0, 13, 12));
+    expect(requireDailyOutfit(app, TEST_TOMORROW).itemIds).toEqual([...itemIds, 'coat']);
+  });
+
   it('replaces the advance outfit when the forecast was wrong', async () => {
     const app = await createAppWithOutfits(CLOSET_TYPES);
     await changeWeather(app, { tempC: 8 }, new Date(2027, 0, 13, 9));
@@ -115,7 +123,7 @@ describe('prepareDailyOutfits', () => {
     expect(requireDailyOutfit(app).id).toBe(id);
   });
 
-  it("keeps today's outfit when the user files it under another occasion", async () => {
+  it("keeps today's outfit when the user changes its occasion", async () => {
     const app = await createAppWithOutfits(CLOSET_TYPES);
     const { id, name } = requireDailyOutfit(app);
     await saveSuggestedOutfit(app, id);

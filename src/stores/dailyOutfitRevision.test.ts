@@ -23,7 +23,7 @@ describe('a planned outfit', () => {
     expect(readTodayOutfit(app)).toMatchObject({ outfit: { id: 'planned' }, planWarning: 'needsOuterwear' });
   });
 
-  it('gives way to Regenerate', async () => {
+  it('is replaced by Regenerate', async () => {
     const app = await createAppWithOutfits(CLOSET_TYPES, plan(TEST_TODAY));
     await regenerateOutfit(app);
     await prepareDailyOutfits(app);

@@ -1,4 +1,4 @@
-import { toLocalDate } from '../domain/dates';
+import { HOUR_MS, toLocalDate } from '../domain/dates';
 import { getRecords } from '../domain/records';
 import { getMorningTime } from '../domain/suggestion/conditions';
 import {
@@ -21,6 +21,9 @@ import type { Occasion, Outfit } from '../types/outfit';
 import type { StoredData } from '../types/storedData';
 import type { AppContext } from './appContext';
 import { createOutfitRecord, getOutfitContext } from './outfitSelection';
+
+/** From this long before the morning time, the user may dress in the outfit that Today shows. */
+const CONFIRMATION_LEAD_MS = 3 * HOUR_MS;
 
 type Changes = Partial<DailyRecords>;
 
@@ -52,18 +55,18 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   const isProvisional = wasChosenInAdvance || (!outfit.saved && hasForecastArrived);
   // Before `morning`, the night's temperatures must not revise an outfit that was chosen for the day.
   const morning = getMorningTime(today, data.settings.notifyTime);
-  const isNight = wasChosenInAdvance && now < morning;
-  const context = getOutfitContext(data, isNight ? morning : now, outfit.occasion);
+  const isBeforeMorning = wasChosenInAdvance && now < morning;
+  const context = getOutfitContext(data, isBeforeMorning ? morning : now, outfit.occasion);
   const { chosenItemIds = [] } = suggestion;
   const currentItems = getRecords(data.items, outfit.itemIds);
   const items = reviseOutfit(currentItems, context, { isProvisional, chosenItemIds });
   if (!items) return withdrawOutfit(data, today, outfit);
 
   const removedItems = currentItems.filter((item) => !items.includes(item));
-  const losesGarment = removedItems.some((item) => item.category !== 'accessory');
+  const hasRemovedGarment = removedItems.some((item) => item.category !== 'accessory');
   const isUnmodifiedByUser = suggestion.shownOutfitIds.length === 1 && chosenItemIds.length === 0;
   // The server chooses a better outfit without locked items than the fallback does around the remaining ones.
-  if (isProvisional && isUnmodifiedByUser && !isNight && losesGarment)
+  if (isProvisional && isUnmodifiedByUser && !isBeforeMorning && hasRemovedGarment)
     return withdrawOutfit(data, today, outfit);
 
   const isUnchanged = removedItems.length === 0 && items.length === currentItems.length;
@@ -74,8 +77,10 @@ export function reviseTodayOutfit(app: AppContext, data: StoredData): Changes {
   }
 
   const fetchedAt = data.weatherSnapshot?.fetchedAt;
+  const isInConfirmationWindow =
+    !isBeforeMorning || morning.getTime() - now.getTime() <= CONFIRMATION_LEAD_MS;
   const isConfirmed =
-    isProvisional && !isNight && fetchedAt !== undefined && toLocalDate(fetchedAt) === today;
+    isProvisional && isInConfirmationWindow && fetchedAt !== undefined && toLocalDate(fetchedAt) === today;
   // The name summarizes the weather, so a different name means that the reason describes other weather.
   const isReasonCurrent = outfit.reason !== null && outfit.name === revised.name;
   if (isUnchanged && isReasonCurrent && !isConfirmed) return {};

@@ -35,3 +35,9 @@ it('ignores a check that started before a purchase and ends after it', async () 
   await refresh;
   expect(hasPremium(app)).toBe(true);
 });
+
+it('tells a purchase that could not be stored from a failed one', async () => {
+  const app = await createTestApp();
+  jest.spyOn(app.services.storage, 'multiSet').mockRejectedValue(new Error('ENOSPC'));
+  expect(await purchasePlan(app, 'monthly')).toBe('unsaved');
+});

@@ -29,10 +29,19 @@ export async function refreshEntitlement(app: AppContext): Promise<void> {
   }
 }
 
-export async function purchasePlan(app: AppContext, planId: string): Promise<PurchaseResult['status']> {
+/** Resolves to `unsaved` when the store charged the user but the entitlement could not be stored. */
+export async function purchasePlan(
+  app: AppContext,
+  planId: string,
+): Promise<PurchaseResult['status'] | 'unsaved'> {
   const result = await app.services.billing.purchase(planId);
-  if (result.status === 'purchased') await cacheEntitlement(app, result.entitlement);
-  return result.status;
+  if (result.status !== 'purchased') return result.status;
+  try {
+    await cacheEntitlement(app, result.entitlement);
+    return 'purchased';
+  } catch {
+    return 'unsaved';
+  }
 }
 
 /** Resolves to whether an active subscription was found. */

@@ -191,9 +191,9 @@ describe('a rejected file changes nothing', () => {
     ['a text file', 'notZip', () => strToU8(readManifestText())],
     ['half an export', 'truncated', () => exportedBytes.slice(0, exportedBytes.length / 2)],
     ['an export without its last byte', 'truncated', () => exportedBytes.slice(0, -1)],
-    ['an empty ZIP', 'foreign', () => zipSync({})],
-    ['an unrelated ZIP', 'foreign', () => zipSync({ 'letter.txt': strToU8('Hello') })],
-    ['an unrelated manifest', 'foreign', () => changeManifest({ format: 'other' })],
+    ['an empty ZIP', 'unknownFormat', () => zipSync({})],
+    ['an unrelated ZIP', 'unknownFormat', () => zipSync({ 'letter.txt': strToU8('Hello') })],
+    ['an unrelated manifest', 'unknownFormat', () => changeManifest({ format: 'other' })],
     ['two exports', 'multipleBackups', () => zipAgain({ extraFiles: { 'old/togs.json': strToU8('{}') } })],
     [
       'a newer version',

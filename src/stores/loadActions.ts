@@ -24,7 +24,7 @@ async function removeOrphanImages(app: AppContext): Promise<void> {
 }
 
 async function runMaintenance(app: AppContext, result: LoadResult): Promise<void> {
-  // Orphans go first, because that frees space for the writes below on a full disk.
+  // Orphan images are removed first, because that frees space for the writes below on a full disk.
   if (canIdentifyOrphans(result)) await removeOrphanImages(app);
   await app.data.update((data) =>
     repairReferences(data, (name, id) => result.quarantinedKeys.has(getStorageKey(name, id))),

@@ -1,5 +1,5 @@
 import { removeOutfits } from '../domain/deletion';
-import { getRecords, removeRecords, upsertRecords } from '../domain/records';
+import { getIdSetKey, getRecords, removeRecords, upsertRecords } from '../domain/records';
 import { showPlannedOutfit, storeEditedOutfit } from '../domain/suggestion/dailyRecords';
 import type { LocalDate } from '../types/calendar';
 import type { Occasion, Outfit, Placement } from '../types/outfit';
@@ -32,8 +32,7 @@ export function saveCanvasOutfit(
   return app.data.update((data) => {
     const previous = data.outfits.get(outfitId);
     const itemIds = placements.map((placement) => placement.itemId);
-    const hasSameItems =
-      previous?.itemIds.length === itemIds.length && itemIds.every((id) => previous.itemIds.includes(id));
+    const hasSameItems = previous !== undefined && getIdSetKey(previous.itemIds) === getIdSetKey(itemIds);
     const outfit: Outfit = {
       ...details,
       id: outfitId,

@@ -1,6 +1,7 @@
 import { toggleValue } from '../domain/closetFilter';
 import { countRemainingSuggestions, incrementUsage } from '../domain/limits';
 import { getRecords, upsertRecords } from '../domain/records';
+import { getSavedOutfits } from '../domain/savedOutfits';
 import { getDayConditions } from '../domain/suggestion/conditions';
 import { getDailyOutfit, isOutfitEditable, showOutfit } from '../domain/suggestion/dailyRecords';
 import {
@@ -206,8 +207,7 @@ export function saveSuggestedOutfit(app: AppContext, outfitId: string): Promise<
   return app.data.update((data) => {
     const outfit = data.outfits.get(outfitId);
     if (!outfit || outfit.saved) return {};
-    const savedOutfits = [...data.outfits.values()].filter(({ saved }) => saved);
-    const savedNames = new Set(savedOutfits.map(({ name }) => name));
+    const savedNames = new Set(getSavedOutfits(data.outfits).map(({ name }) => name));
     const conditions = getDayConditions(data, app.services.getNow());
     const name = savedNames.has(outfit.name)
       ? buildOutfitName(conditions, outfit.occasion, savedNames)

@@ -1,4 +1,4 @@
-import { removeRecords, upsertRecords } from '../domain/records';
+import { getIdSetKey, removeRecords, upsertRecords } from '../domain/records';
 import type { LocalDate, WornOutfit } from '../types/calendar';
 import type { Outfit } from '../types/outfit';
 import type { AppContext } from './appContext';
@@ -31,6 +31,18 @@ export function unmarkOutfitWorn(app: AppContext, outfitId: string, date: LocalD
   return updateWornOutfits(app, date, (wornOutfits) =>
     wornOutfits.filter((worn) => worn.outfitId !== outfitId),
   );
+}
+
+/** Sets the items of the day's outfit at `index`. It stays linked to its outfit while they are the same. */
+export function setWornItems(
+  app: AppContext,
+  date: LocalDate,
+  index: number,
+  itemIds: string[],
+): Promise<void> {
+  const worn = app.data.getState().wearRecords.get(date)?.outfits[index];
+  const outfitId = worn && getIdSetKey(worn.itemIds) === getIdSetKey(itemIds) ? worn.outfitId : null;
+  return setWornOutfit(app, date, index, { outfitId, itemIds });
 }
 
 /** Sets the day's outfit at `index`. An index past the end appends it, and null removes it. */

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LocalDate } from './calendar';
 import type { PaywallReason } from './premium';
 
 export type TabRoutes = {
@@ -23,7 +24,8 @@ export type StackRoutes = {
   ItemDetail: { itemId: string };
   ItemList: { kind: ItemListKind };
   OutfitDetail: { outfitId: string };
-  OutfitCanvas: { outfitId: string } | undefined;
+  /** `outfitId` edits that outfit. `plannedDate` plans the new outfit once it is saved. */
+  OutfitCanvas: { outfitId?: string; plannedDate?: LocalDate } | undefined;
   Calendar: undefined;
   CitySearch: undefined;
   Settings: undefined;

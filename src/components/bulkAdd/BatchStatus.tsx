@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { FREE_ITEM_LIMIT } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
-import { useAnalysis, useWaitReason } from '../../hooks/useAnalysisStatus';
+import { useAnalysis, useAnalysisPauseReason } from '../../hooks/useAnalysisStatus';
 import { usePaywall } from '../../hooks/usePaywall';
 import { SPACING } from '../../styles/metrics';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { ProgressBar } from '../common/ProgressBar';
-import { WaitBanner } from '../itemForm/WaitBanner';
+import { AnalysisPauseBanner } from '../itemForm/AnalysisPauseBanner';
 
 interface BatchStatusProps {
   photoCount: number;
@@ -22,7 +22,7 @@ interface BatchStatusProps {
 /** The progress bar of a bulk add, and what keeps any of its photos out of the closet. */
 export function BatchStatus({ photoCount, analyzedCount, overLimitCount }: BatchStatusProps): ReactElement {
   const openPaywall = usePaywall();
-  const waitReason = useWaitReason();
+  const pauseReason = useAnalysisPauseReason();
   const failedImportCount = useAnalysis((state) => state.failedImportCount);
   const isComplete = analyzedCount === photoCount;
 
@@ -35,7 +35,7 @@ export function BatchStatus({ photoCount, analyzedCount, overLimitCount }: Batch
         </AppText>
       </View>
       <ProgressBar label="Photos ready" percent={Math.round((100 * analyzedCount) / photoCount)} />
-      {waitReason && !isComplete && <WaitBanner reason={waitReason} />}
+      {pauseReason && !isComplete && <AnalysisPauseBanner reason={pauseReason} />}
       {failedImportCount > 0 && (
         <Banner
           icon={CircleAlert}

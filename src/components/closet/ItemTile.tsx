@@ -70,15 +70,16 @@ export const ItemTile = memo(function ItemTile({
         </View>
       )}
       {isSelected && <View style={styles.selectionBorder} />}
-      <View style={styles.corner}>
-        {isSelectable ? (
-          <View style={[styles.checkCircle, isSelected && styles.checkedCircle]}>
-            {isSelected && <Icon icon={Check} size={15} color="textOnLight" />}
-          </View>
-        ) : (
-          item.favorite && <Icon icon={Heart} size={16} color="textOnLight" isFilled />
-        )}
-      </View>
+      {isSelectable && (
+        <View style={[styles.corner, styles.checkCircle, isSelected && styles.checkedCircle]}>
+          {isSelected && <Icon icon={Check} size={15} color="textOnLight" />}
+        </View>
+      )}
+      {!isSelectable && item.favorite && (
+        <View style={styles.corner}>
+          <Icon icon={Heart} size={16} color="textOnLight" isFilled />
+        </View>
+      )}
     </Touchable>
   );
 });

@@ -19,6 +19,8 @@ interface GridProps<Entry> extends ForwardedProps<Entry> {
 }
 
 const CELL_PADDING = SPACING.xs;
+/** About two rows of tiles. Every row beyond the viewport adds to the cost of a filter change. */
+const DRAW_DISTANCE = 250;
 
 function GridList<Entry extends { id: string }>({
   entries,
@@ -37,6 +39,7 @@ function GridList<Entry extends { id: string }>({
         ref={listRef}
         data={entries}
         numColumns={columnCount}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomPadding }}

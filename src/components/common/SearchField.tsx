@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useOptimisticInput } from '../../hooks/useOptimisticInput';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../styles/metrics';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { TEXT_STYLES } from '../../styles/typography';
@@ -18,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText, autoFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const [text, changeText] = useOptimisticInput(value, onChangeText);
   return (
     <View style={styles.field}>
       <Icon icon={Search} size={18} color="textSecondary" />
@@ -26,8 +28,8 @@ export function SearchField({ placeholder, value, onChangeText, autoFocus }: Sea
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={useColors().textSecondary}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
@@ -35,7 +37,7 @@ export function SearchField({ placeholder, value, onChangeText, autoFocus }: Sea
         maxFontSizeMultiplier={2}
         style={styles.input}
       />
-      {value ? <IconButton icon={X} label="Clear search" onPress={() => onChangeText('')} /> : null}
+      {text ? <IconButton icon={X} label="Clear search" onPress={() => changeText('')} /> : null}
     </View>
   );
 }

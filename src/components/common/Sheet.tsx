@@ -27,10 +27,12 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
   const insets = useSafeAreaInsets();
   useOverlay(onClose);
   useAnnouncement(title);
+  // A tap that was meant to hide the keyboard must not discard the typed text.
+  const dismissKeyboardOrClose = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     <View collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.backdrop}>
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden onPress={dismissKeyboardOrClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

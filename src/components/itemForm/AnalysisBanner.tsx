@@ -4,25 +4,25 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWaitReason } from '../../hooks/useAnalysisStatus';
+import { useAnalysisPauseReason } from '../../hooks/useAnalysisStatus';
 import { useApp } from '../../hooks/useApp';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { retryAnalysis } from '../../stores/analysisQueue';
 import { SPACING } from '../../styles/metrics';
 import type { Item } from '../../types/item';
 import { Banner } from '../common/Banner';
-import { WaitBanner } from './WaitBanner';
+import { AnalysisPauseBanner } from './AnalysisPauseBanner';
 
 /** Says what is missing from the analysis of `item`. Renders nothing when it has its tags and cut-out. */
 export function AnalysisBanner({ item }: { item: Item }): ReactElement | null {
   const app = useApp();
   const runSave = useSaveAction();
-  const waitReason = useWaitReason();
+  const pauseReason = useAnalysisPauseReason();
   const retryAction = { label: 'Retry', onPress: () => runSave(retryAnalysis(app, item.id)) };
 
   function renderBanner(): ReactElement | null {
     if (item.aiStatus === 'pending') {
-      if (waitReason) return <WaitBanner reason={waitReason} />;
+      if (pauseReason) return <AnalysisPauseBanner reason={pauseReason} />;
       return (
         <Banner
           icon={Sparkles}

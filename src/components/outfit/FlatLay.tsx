@@ -18,7 +18,7 @@ interface FlatLayProps {
   items: readonly Item[];
   /** Omit or pass null for the automatic arrangement. */
   placements?: readonly Placement[] | null;
-  /** Uses full-size images and lets new items settle in. */
+  /** Uses full-size images and runs an entering animation for each new item. */
   isLarge?: boolean;
   onPressItem?: (item: Item) => void;
   /** Draws over an item, such as a badge. */

@@ -16,7 +16,7 @@ import { IllustrationFan } from '../common/IllustrationFan';
 const HEADLINES: Record<PaywallReason, { title: string; message: string }> = {
   itemLimit: {
     title: 'Room for everything',
-    message: `Your closet has all ${FREE_ITEM_LIMIT} of its free items.`,
+    message: `The free closet holds ${FREE_ITEM_LIMIT} items.`,
   },
   suggestionLimit: {
     title: 'Keep the ideas coming',

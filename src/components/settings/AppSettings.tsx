@@ -42,7 +42,7 @@ function DarkModeRow(): ReactElement {
   const isDarkModeSet = useData((data) => data.settings.darkMode);
   const openPaywall = usePaywall();
   const saveSettings = useSaveSettings();
-  const saveDarkMode = (darkMode: boolean): void => void saveSettings({ darkMode });
+  const saveDarkMode = (darkMode: boolean): Promise<boolean> => saveSettings({ darkMode });
 
   return (
     <SwitchRow

@@ -10,7 +10,7 @@ const ARCHIVE_ERROR_MESSAGES: Record<ArchiveErrorCode, string> = {
     "This ZIP file uses a kind of compression that Togs can't read. Choose the original export.",
   unsafePath:
     "This ZIP file points to files outside itself, so it isn't safe to open. Choose the original export.",
-  foreign: "This ZIP file isn't a Togs export. Choose a file that was made with Export in Settings.",
+  unknownFormat: "This ZIP file isn't a Togs export. Choose a file that was made with Export in Settings.",
   multipleBackups:
     'This ZIP file holds more than one export. Zip each one separately, then import them in turn.',
   newerVersion: 'This export comes from a newer version of Togs. Update the app, then try again.',

@@ -80,7 +80,7 @@ function UnusedItemsLink({ gap }: { gap: ClosetGap }): ReactElement | null {
   );
 }
 
-/** Takes the outfit's place when the closet has none for the selected occasion, and offers the remedy. */
+/** Renders instead of the outfit when the closet has none for the occasion, with actions that resolve `gap`. */
 export function ClosetGapCard({ gap }: { gap: ClosetGap }): ReactElement {
   const app = useApp();
   const { openAddMenu } = useAddItem();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isSnapshotForLocation } from '../../domain/weatherRefresh';
 import { useData } from '../../hooks/useApp';
 import { useWeatherOutlook, useWeatherState } from '../../hooks/useWeather';
 import { SPACING } from '../../styles/metrics';
@@ -21,7 +22,7 @@ export function WeatherSection(): ReactElement {
     return !outlook && (!hasSettled || (isRefreshing && canLocate && outcome !== 'failed'));
   });
   const hasCityChangeFailed =
-    outcome === 'failed' && manualCity !== null && manualCity.name !== snapshot?.cityName;
+    outcome === 'failed' && manualCity && snapshot && !isSnapshotForLocation(snapshot, manualCity);
   const needsCity = outcome === 'noLocation' && !isLoading;
   return (
     <View style={styles.section}>

@@ -61,7 +61,7 @@ export function reviseOutfit(
   const keptItems = removeSlotConflicts(
     items.filter((item) => isSuggestible(item) && (chosenItemIds.includes(item.id) || isSuitable(item))),
   );
-  // A kept bottom rules out one-pieces, so it goes when no separate top can replace a removed one.
+  // A kept bottom rules out one-pieces, so it is removed when no separate top can replace a removed one.
   const hasSeparateTop = [...keptItems, ...candidates.slots.top.filter(isSuitable)].some(
     (item) => item.category === 'top' && !isOnePiece(item),
   );
@@ -105,7 +105,7 @@ export function listSwapOptions(
   };
 }
 
-/** A one-piece that comes in removes the bottom; one that goes out gets a bottom added. */
+/** A one-piece as the replacement removes the bottom, and replacing a one-piece adds a bottom. */
 export function swapOutfitItem(
   items: readonly Item[],
   itemId: string,

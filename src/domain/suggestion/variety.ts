@@ -2,7 +2,7 @@ import type { LocalDate } from '../../types/calendar';
 import type { Item } from '../../types/item';
 import type { Collections } from '../../types/storedData';
 import { addDays, countDaysBetween } from '../dates';
-import { getRecords } from '../records';
+import { getIdSetKey, getRecords } from '../records';
 import { summarizeWear } from '../wear';
 
 export const RECENT_DAY_COUNT = 30;
@@ -25,10 +25,7 @@ export interface OutfitHistory {
 }
 
 export function getOutfitKey(items: readonly Item[]): string {
-  return items
-    .map((item) => item.id)
-    .sort()
-    .join();
+  return getIdSetKey(items.map((item) => item.id));
 }
 
 /** Outfits that differ only in outerwear or accessories have the same key. */

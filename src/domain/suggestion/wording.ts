@@ -52,14 +52,14 @@ export function buildReason(items: readonly Item[], { outlook }: DayConditions):
   const [top, bottom, shoes, coat] = ['top', 'bottom', 'shoes', 'outerwear'].map((category) =>
     items.find((item) => item.category === category),
   );
-  const partner = bottom ?? shoes;
-  if (!top || !partner) return null;
+  const pairedItem = bottom ?? shoes;
+  if (!top || !pairedItem) return null;
 
-  const pairing = capitalizeFirst(`${describeItem(top)} with ${describeItem(partner)}`);
+  const pairing = capitalizeFirst(`${describeItem(top)} with ${describeItem(pairedItem)}`);
   if (coat && outlook && isOuterwearNeeded(outlook)) {
     return `${pairing}, and the ${describeItem(coat)} for ${describeOuterwearCause(outlook)}.`;
   }
-  const colors = describeColors(top, partner);
+  const colors = describeColors(top, pairedItem);
   const colorClause = colors ? `: ${colors}` : '';
   return `${pairing}${colorClause}${outlook ? ` on a ${describeTemperature(outlook)} day` : ''}.`;
 }
@@ -78,6 +78,6 @@ export function buildOutfitName(
   const day = `${dayjs(date).format('dddd')}${OCCASION_NAME_SUFFIXES[occasion]}`;
   const baseName = outlook ? capitalizeFirst(`${describeDay(outlook)} ${day}`) : day;
   let name = baseName;
-  for (let number = 2; existingNames.has(name); number += 1) name = `${baseName} ${number}`;
+  for (let suffix = 2; existingNames.has(name); suffix += 1) name = `${baseName} ${suffix}`;
   return name;
 }

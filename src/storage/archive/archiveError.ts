@@ -5,7 +5,7 @@ export type ArchiveErrorCode =
   | 'encrypted'
   | 'unsupportedCompression'
   | 'unsafePath'
-  | 'foreign'
+  | 'unknownFormat'
   | 'multipleBackups'
   | 'newerVersion'
   | 'archiveTooLarge'

@@ -78,7 +78,7 @@ export function parseManifest(text: string): Backup {
   try {
     const manifest: unknown = JSON.parse(text);
     const { success: hasHeader, output: header } = v.safeParse(headerSchema, manifest);
-    if (!hasHeader) throw new ArchiveError('foreign', `format is not "${FORMAT_NAME}"`);
+    if (!hasHeader) throw new ArchiveError('unknownFormat', `format is not "${FORMAT_NAME}"`);
     if (header.version > FORMAT_VERSION) {
       throw new ArchiveError(
         'newerVersion',

@@ -27,7 +27,7 @@ function checkArchiveSize(byteCount: number): void {
 /** The manifest can be at any depth, because macOS and Windows add a parent directory when they zip one. */
 function findManifestEntry(entries: readonly ZipEntry[]): ZipEntry {
   const [entry, ...others] = entries.filter(({ path }) => `/${path}`.endsWith(`/${MANIFEST_FILE_NAME}`));
-  if (!entry) throw new ArchiveError('foreign', `the archive has no ${MANIFEST_FILE_NAME}`);
+  if (!entry) throw new ArchiveError('unknownFormat', `the archive has no ${MANIFEST_FILE_NAME}`);
   if (others.length > 0) {
     throw new ArchiveError('multipleBackups', `the archive has ${others.length + 1} manifests`);
   }
@@ -39,7 +39,8 @@ export async function readArchive(file: ArchiveReader): Promise<Archive> {
   checkArchiveSize(file.byteCount);
   const entries = await readZipEntries(file);
   const unsafeEntry = entries.find(({ path }) => UNSAFE_PATH_PATTERN.test(path));
-  if (unsafeEntry) throw new ArchiveError('unsafePath', `entry "${unsafeEntry.path}" leaves the archive`);
+  if (unsafeEntry)
+    throw new ArchiveError('unsafePath', `entry "${unsafeEntry.path}" is absolute or has a ".." segment`);
   checkArchiveSize(entries.reduce((byteCount, entry) => byteCount + entry.size, 0));
 
   const manifestEntry = findManifestEntry(entries);

@@ -131,7 +131,10 @@ export async function readZipEntries(file: ArchiveReader): Promise<ZipEntry[]> {
   if (!(await hasZipSignature(file))) throw new ArchiveError('notZip', 'the file has no ZIP signature');
   const range = await findCentralDirectory(file);
   if (range.size > MAX_ENTRY_BYTES) {
-    throw new ArchiveError('foreign', `central directory size ${range.size} exceeds ${MAX_ENTRY_BYTES}`);
+    throw new ArchiveError(
+      'unknownFormat',
+      `central directory size ${range.size} exceeds ${MAX_ENTRY_BYTES}`,
+    );
   }
   const directory = await readRange(file, range);
   try {

@@ -3,7 +3,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
-import type { WaitReason } from '../../hooks/useAnalysisStatus';
+import type { AnalysisPauseReason } from '../../hooks/useAnalysisStatus';
 import { useApp } from '../../hooks/useApp';
 import { resumeAnalysis } from '../../stores/analysisQueue';
 import { Banner } from '../common/Banner';
@@ -27,7 +27,7 @@ const CONTENTS = {
 };
 
 /** Says why pending photos are waiting. */
-export function WaitBanner({ reason }: { reason: WaitReason }): ReactElement {
+export function AnalysisPauseBanner({ reason }: { reason: AnalysisPauseReason }): ReactElement {
   const app = useApp();
   const action = reason === 'offline' ? undefined : { label: 'Retry', onPress: () => resumeAnalysis(app) };
   return <Banner {...CONTENTS[reason]} tone="neutral" action={action} />;

@@ -1,0 +1,23 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { SwitchRow } from './SwitchRow';
+
+async function toggleWithPendingSave() {
+  let finishSave;
+  const save = new Promise((resolve) => (finishSave = resolve));
+  render(<SwitchRow label="Archived" isOn={false} onChange={() => save} />);
+  await act(async () => fireEvent(screen.getByLabelText('Archived'), 'valueChange', true));
+  return () => act(async () => finishSave());
+}
+
+it('shows the new position while the save is pending', async () => {
+  const finishSave = await toggleWithPendingSave();
+  expect(screen.getByLabelText('Archived')).toBeChecked();
+  await finishSave();
+});
+
+it('moves back when the save does not change isOn', async () => {
+  const finishSave = await toggleWithPendingSave();
+  await finishSave();
+  expect(screen.getByLabelText('Archived')).not.toBeChecked();
+});
