@@ -17,6 +17,11 @@ class BlockSpec(NamedTuple):
     stride: int
 
 
+WEIGHTS_PATH = Path("weights/mobilenetv3-large-1cd25616.pth")
+IMAGENET_MEAN = (0.485, 0.456, 0.406)
+IMAGENET_STANDARD_DEVIATION = (0.229, 0.224, 0.225)
+# The high-resolution blocks cost the most time and gain the least from fine-tuning.
+FROZEN_BLOCK_COUNT = 5
 STEM_CHANNELS = 16
 BLOCK_SPECS = (
     BlockSpec(3, 16, 16, 0, False, 1),
@@ -35,6 +40,13 @@ BLOCK_SPECS = (
     BlockSpec(5, 960, 160, 240, True, 1),
     BlockSpec(5, 960, 160, 240, True, 1),
 )
+
+
+def normalize_images(images: Tensor) -> Tensor:
+    """Convert uint8 (N, H, W, 3) images to normalized (N, 3, H, W) floats."""
+    mean = torch.tensor(IMAGENET_MEAN).view(1, 3, 1, 1) * 255
+    deviation = torch.tensor(IMAGENET_STANDARD_DEVIATION).view(1, 3, 1, 1) * 255
+    return (images.permute(0, 3, 1, 2).float() - mean) / deviation
 
 
 def build_normalized_conv(
@@ -99,9 +111,11 @@ class MobileNetV3(nn.Module):
         self.conv = nn.Sequential(*build_normalized_conv(160, 960, 1), nn.Hardswish())
         self.classifier = nn.Sequential(nn.Linear(960, 1280), nn.Hardswish())
 
-    def load_imagenet_weights(self, weights_path: Path) -> None:
-        weights = torch.load(weights_path, map_location="cpu", weights_only=True)
+    def prepare_fine_tuning(self, data_directory: Path) -> None:
+        """Load the ImageNet weights and freeze the first blocks."""
+        weights = torch.load(data_directory / WEIGHTS_PATH, map_location="cpu", weights_only=True)
         self.load_state_dict({name: weights[name] for name in self.state_dict()})
+        self.features[:FROZEN_BLOCK_COUNT].requires_grad_(False).eval()
 
     def forward(self, images: Tensor) -> list[Tensor]:
         """Return the output of the stem and of each block."""
@@ -110,3 +124,19 @@ class MobileNetV3(nn.Module):
             images = block(images)
             outputs.append(images)
         return outputs
+
+
+def build_fine_tuning_optimizer(
+    network: nn.Module, backbone_rate: float, head_rate: float
+) -> torch.optim.Optimizer:
+    """Use one learning rate for `network.backbone`, and another for the new layers."""
+    head_parameters = [
+        parameter
+        for name, parameter in network.named_parameters()
+        if not name.startswith("backbone.")
+    ]
+    groups = [
+        {"params": network.backbone.parameters(), "lr": backbone_rate},
+        {"params": head_parameters, "lr": head_rate},
+    ]
+    return torch.optim.AdamW(groups, weight_decay=0.05, fused=True)

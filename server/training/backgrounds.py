@@ -8,11 +8,14 @@ import numpy as np
 from numpy.random import Generator
 
 from app.vision.arrays import ByteArray
-from training.dataset import LabeledPhoto, read_mask, read_rgb
+from training.augmentation import shift_hue
+from training.corrections import read_corrected_mask
+from training.dataset import LabeledPhoto, read_rgb
 
 MIN_PATCH_RADIUS = 44
-MAX_SOURCE_PHOTO_COUNT = 3000
 MIN_PATTERN_DEVIATION = 24
+MAX_ROOM_GARMENT_SHARE = 0.45
+ERASED_MARGIN = 6
 
 
 def crop_largest_square(photo: ByteArray, region: ByteArray) -> ByteArray | None:
@@ -26,9 +29,19 @@ def crop_largest_square(photo: ByteArray, region: ByteArray) -> ByteArray | None
     return photo[y - radius : y + radius, x - radius : x + radius].copy()
 
 
-def shift_hue(image: ByteArray, rng: Generator) -> ByteArray:
-    mixing_matrix = np.eye(3)[rng.permutation(3)] * rng.uniform(0.75, 1.25, (3, 1))
-    return cv2.transform(image, mixing_matrix)
+def erase_garment(photo: ByteArray, mask: ByteArray) -> ByteArray:
+    """Return the room without the garment, whose area mirrors the background around it."""
+    hole = cv2.dilate(mask, np.ones((ERASED_MARGIN * 2 + 1,) * 2, np.uint8)) > 0
+    _, labels = cv2.distanceTransformWithLabels(
+        hole.astype(np.uint8), cv2.DIST_L2, 5, labelType=cv2.DIST_LABEL_PIXEL
+    )
+    # Labels number the background pixels in row order, from 1.
+    nearest = np.argwhere(~hole)[np.asarray(labels, np.intp) - 1]
+    positions = np.moveaxis(np.indices(hole.shape), 0, -1)
+    mirrored = (2 * nearest - positions).clip(0, np.subtract(hole.shape, 1))
+    sources = np.where(hole[mirrored[..., 0], mirrored[..., 1], None], nearest, mirrored)
+    room: ByteArray = photo[sources[..., 0], sources[..., 1]]
+    return room
 
 
 def tile_patch(patch: ByteArray, size: int, rng: Generator) -> ByteArray:
@@ -56,14 +69,17 @@ def draw_shape_mask(size: int, center: Sequence[float], extent: float, rng: Gene
 
 
 class BackgroundGenerator:
-    """Combines textures, floors cropped from photos, and patterned fabrics as bed sheets."""
+    """Combines textures, rooms and floors from photos, and patterned fabrics as bed sheets."""
 
     def __init__(self, photos: Sequence[LabeledPhoto], texture_paths: Sequence[Path]) -> None:
         self.textures = [read_rgb(path) for path in texture_paths]
+        self.rooms: list[ByteArray] = []
         self.floors: list[ByteArray] = []
         self.fabrics: list[ByteArray] = []
-        for photo in photos[:MAX_SOURCE_PHOTO_COUNT]:
-            pixels, mask = read_rgb(photo.photo_path), read_mask(photo.mask_path)
+        for photo in photos:
+            pixels, mask = read_rgb(photo.photo_path), read_corrected_mask(photo)
+            if not photo.is_mask_agreed and mask.mean() < 255 * MAX_ROOM_GARMENT_SHARE:
+                self.rooms.append(erase_garment(pixels, mask))
             if (floor := crop_largest_square(pixels, ~mask)) is not None:
                 self.floors.append(floor)
             fabric = crop_largest_square(pixels, mask)
@@ -82,6 +98,9 @@ class BackgroundGenerator:
                 (0, 255, 255, int(rng.integers(256)), int(rng.integers(225, 256)))
             )
             return np.full((size, size, 3), gray_level, np.uint8)
+        if self.rooms and rng.random() < 0.3:
+            room = self.rooms[rng.integers(len(self.rooms))]
+            return cv2.flip(cv2.resize(room, (size, size)), int(rng.integers(-1, 2)))
         background = self.draw_surface(size, rng)
         if rng.random() < 0.35:
             rug_mask = draw_shape_mask(size, rng.normal(0.5, 0.15, 2).tolist(), 1.15, rng)

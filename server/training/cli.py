@@ -2,30 +2,43 @@
 
 import argparse
 import logging
+import tempfile
 from collections.abc import Callable
 from concurrent.futures import ProcessPoolExecutor
-from functools import partial
 from multiprocessing import get_context
 from pathlib import Path
+from typing import NamedTuple
 
 import cv2
 import torch
+from torch import nn
 
-from app.vision.model import DEFAULT_MODEL_PATH
+from app.vision.networks import DEFAULT_MODEL_DIRECTORY
+from training.classifier import ClassifierEnsemble, EfficientNetClassifier, MobileNetClassifier
+from training.color_classifier import ColorClassifier, train_color_classifier
 from training.export import export_model
-from training.network import GarmentNetwork
-from training.optimization import load_averaged_weights
+from training.optimization import TrainingRun, load_averaged_weights
 from training.refiner import EdgeRefiner
-from training.train_network import CLOSE_UP_VIEW, SCENE_VIEW, train_network
+from training.segmenter import Segmenter
+from training.train_classifier import train_efficientnet_classifier, train_mobilenet_classifier
 from training.train_refiner import train_refiner
+from training.train_segmenter import train_segmenter
 
 DEFAULT_CHECKPOINT_DIRECTORY = Path(__file__).parents[2] / "output" / "checkpoints"
 
-Trainer = Callable[[Path, Path, int], None]
-TRAINERS: dict[str, Trainer] = {
-    "scene": partial(train_network, SCENE_VIEW),
-    "close_up": partial(train_network, CLOSE_UP_VIEW),
-    "refiner": train_refiner,
+
+class Trainer(NamedTuple):
+    train_network: Callable[[TrainingRun], None]
+    # Processes with one thread each scale better than threads within networks this small.
+    process_count: int
+
+
+TRAINERS = {
+    "segmenter": Trainer(train_segmenter, process_count=2),
+    "refiner": Trainer(train_refiner, process_count=1),
+    "mobilenet": Trainer(train_mobilenet_classifier, process_count=1),
+    "efficientnet": Trainer(train_efficientnet_classifier, process_count=1),
+    "color_classifier": Trainer(train_color_classifier, process_count=1),
 }
 
 
@@ -33,41 +46,65 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--data-directory", type=Path, required=True)
     parser.add_argument("--checkpoint-directory", type=Path, default=DEFAULT_CHECKPOINT_DIRECTORY)
-    parser.add_argument("--model-path", type=Path, default=DEFAULT_MODEL_PATH)
+    parser.add_argument("--model-directory", type=Path, default=DEFAULT_MODEL_DIRECTORY)
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--export-only", action="store_true", help="export the checkpoints as is")
     return parser.parse_args()
 
 
-def configure_worker() -> None:
-    # One thread per network scales better than threads within a network this small.
+def run_worker(trainer: Trainer, run: TrainingRun, store_path: Path) -> None:
     torch.set_num_threads(1)
     cv2.setNumThreads(1)
+    torch.manual_seed(run.seed)
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
+    torch.distributed.init_process_group(
+        "gloo", store_path.as_uri(), world_size=trainer.process_count, rank=run.rank
+    )
+    trainer.train_network(run)
+    torch.distributed.destroy_process_group()
 
 
 def train_networks(data_directory: Path, checkpoint_directory: Path, seed: int) -> None:
     checkpoint_directory.mkdir(parents=True, exist_ok=True)
-    with ProcessPoolExecutor(len(TRAINERS), get_context("spawn"), configure_worker) as executor:
+    process_count = sum(trainer.process_count for trainer in TRAINERS.values())
+    with (
+        tempfile.TemporaryDirectory() as store_directory,
+        ProcessPoolExecutor(process_count, get_context("spawn")) as executor,
+    ):
         futures = [
             executor.submit(
-                train, data_directory, checkpoint_directory / f"{name}.pt", seed + index
+                run_worker,
+                trainer,
+                TrainingRun(data_directory, checkpoint_directory / f"{name}.pt", seed, rank),
+                Path(store_directory, name),
             )
-            for index, (name, train) in enumerate(TRAINERS.items())
+            for name, trainer in TRAINERS.items()
+            for rank in range(trainer.process_count)
         ]
         for future in futures:
             future.result()
 
 
-def export_checkpoints(checkpoint_directory: Path, model_path: Path) -> None:
-    networks = (GarmentNetwork(), GarmentNetwork(), EdgeRefiner())
-    for name, network in zip(TRAINERS, networks, strict=True):
+def export_checkpoints(checkpoint_directory: Path, model_directory: Path) -> None:
+    def load_network(name: str, network: nn.Module) -> nn.Module:
         load_averaged_weights(network, checkpoint_directory / f"{name}.pt")
-    export_model(*networks, model_path)
+        return network
+
+    type_classifiers = [
+        load_network("mobilenet", MobileNetClassifier()),
+        load_network("efficientnet", EfficientNetClassifier()),
+    ]
+    export_model(
+        load_network("segmenter", Segmenter()),
+        load_network("refiner", EdgeRefiner()),
+        ClassifierEnsemble(type_classifiers),
+        load_network("color_classifier", ColorClassifier()),
+        model_directory,
+    )
 
 
 def run_training() -> None:
     arguments = parse_arguments()
     if not arguments.export_only:
         train_networks(arguments.data_directory, arguments.checkpoint_directory, arguments.seed)
-    export_checkpoints(arguments.checkpoint_directory, arguments.model_path)
+    export_checkpoints(arguments.checkpoint_directory, arguments.model_directory)

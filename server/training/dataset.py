@@ -10,6 +10,7 @@ import numpy as np
 from PIL import Image
 
 from app.vision.arrays import ByteArray
+from app.vision.labels import is_clothing_category
 
 Split = Literal["train", "validation"]
 Collection = Literal["garments", "accessories"]
@@ -28,7 +29,16 @@ class LabeledPhoto:
     category: str
     type_name: str
     color_name: str
-    has_reliable_mask: bool
+    is_mask_agreed: bool
+    """Whether two segmentation models gave the same mask."""
+
+    @property
+    def image_id(self) -> str:
+        return self.photo_path.stem
+
+    @property
+    def is_clothing(self) -> bool:
+        return is_clothing_category(self.category)
 
 
 def read_labeled_photos(
@@ -45,7 +55,7 @@ def read_labeled_photos(
                 category=row["category"],
                 type_name=row["type"],
                 color_name=row.get("color", ""),
-                has_reliable_mask=row.get("mask_quality") != "uncertain",
+                is_mask_agreed=row.get("mask_quality") != "uncertain",
             )
             for row in csv.DictReader(labels_file)
             if row["split"] == split

@@ -1,4 +1,4 @@
-"""Loss terms of `GarmentNetwork`."""
+"""Loss terms for masks, types and colors."""
 
 import torch
 from torch import Tensor
@@ -8,7 +8,6 @@ from app.vision.labels import CATEGORY_BY_TYPE_NAME, NO_GARMENT_INDEX, TYPE_NAME
 from training.samples import MISSING_LABEL
 
 OUTLINE_WEIGHT = 3
-UNRELIABLE_MASK_WEIGHT = 0.6
 
 _CATEGORIES = list(TYPE_NAMES_BY_CATEGORY)
 CATEGORY_INDEX_BY_TYPE = torch.tensor(
@@ -16,21 +15,15 @@ CATEGORY_INDEX_BY_TYPE = torch.tensor(
 )
 
 
-def compute_mask_loss(logits: Tensor, masks: Tensor, is_reliable: Tensor) -> Tensor:
-    """Cross-entropy that stresses outlines and thin parts, plus soft IoU.
-
-    An unreliable mask errs mostly by including background, so its garment pixels count only as
-    far as the network agrees with them.
-    """
+def compute_mask_loss(logits: Tensor, masks: Tensor) -> Tensor:
+    """Cross-entropy that stresses outlines and thin parts, plus soft IoU."""
     axes = (1, 2, 3)
     targets = functional.avg_pool2d(masks, masks.shape[-1] // logits.shape[-1])
     probabilities = logits.sigmoid()
     neighborhood = functional.interpolate(
         functional.avg_pool2d(targets, 8, ceil_mode=True), targets.shape[2:], mode="bilinear"
     )
-    reliable_weights = 1 + OUTLINE_WEIGHT * (neighborhood - targets).abs()
-    unreliable_weights = UNRELIABLE_MASK_WEIGHT * (1 - 0.9 * targets * (1 - probabilities.detach()))
-    weights = torch.where(is_reliable[:, None, None, None], reliable_weights, unreliable_weights)
+    weights = 1 + OUTLINE_WEIGHT * (neighborhood - targets).abs()
 
     cross_entropy = functional.binary_cross_entropy_with_logits(logits, targets, weights)
     intersection = (weights * probabilities * targets).mean(axes)

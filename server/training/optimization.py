@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Callable
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
@@ -18,6 +19,15 @@ CHECKPOINT_INTERVAL = 100
 EMA_DECAY = 0.995
 
 
+@dataclass(frozen=True)
+class TrainingRun:
+    data_directory: Path
+    checkpoint_path: Path
+    seed: int
+    rank: int
+    """The index of this process among those that train one network. Rank 0 writes checkpoints."""
+
+
 def compute_learning_rate_factor(step: int, step_count: int) -> float:
     """Warm up, hold, then decay linearly over the last `DECAY_FRACTION` of the steps."""
     warmup = (step + 1) / WARMUP_STEP_COUNT
@@ -28,17 +38,17 @@ def compute_learning_rate_factor(step: int, step_count: int) -> float:
 def optimize_network(
     network: nn.Module,
     optimizer: torch.optim.Optimizer,
-    compute_losses: Callable[[Generator], Tensor],
+    compute_losses: Callable[[int, Generator], Tensor],
     step_count: int,
-    seed: int,
-    checkpoint_path: Path,
+    run: TrainingRun,
 ) -> None:
-    """Minimize the sum of `compute_losses`, resuming from `checkpoint_path` if it exists.
+    """Minimize the sum of `compute_losses`, resuming from `run.checkpoint_path` if it exists.
 
     Each step seeds its own generators, so a resumed run draws the same batches.
     """
     average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(EMA_DECAY), use_buffers=True)
     peak_learning_rates = [group["lr"] for group in optimizer.param_groups]
+    checkpoint_path = run.checkpoint_path
     first_step = 0
     if checkpoint_path.exists():
         checkpoint = torch.load(checkpoint_path, weights_only=True)
@@ -50,11 +60,11 @@ def optimize_network(
 
     recent_losses = []
     for step in range(first_step, step_count):
-        rng = np.random.default_rng([seed, step])
+        rng = np.random.default_rng([run.seed, run.rank, step])
         torch.manual_seed(int(rng.integers(2**32)))
         for group, peak in zip(optimizer.param_groups, peak_learning_rates, strict=True):
             group["lr"] = peak * compute_learning_rate_factor(step, step_count)
-        losses = compute_losses(rng)
+        losses = compute_losses(step, rng)
         optimizer.zero_grad()
         torch.autograd.backward(losses.sum())
         nn.utils.clip_grad_norm_(network.parameters(), 5)
@@ -62,7 +72,7 @@ def optimize_network(
         average.update_parameters(network)
         recent_losses.append(losses.detach())
 
-        if (step + 1) % CHECKPOINT_INTERVAL == 0 or step + 1 == step_count:
+        if run.rank == 0 and ((step + 1) % CHECKPOINT_INTERVAL == 0 or step + 1 == step_count):
             state = {
                 "network": network.state_dict(),
                 "optimizer": optimizer.state_dict(),

@@ -4,7 +4,7 @@ import torch
 from torch import Tensor, nn
 
 from training.backbone import build_normalized_conv
-from training.network import DecoderStage
+from training.segmenter import DecoderStage
 
 COARSE_LOGIT_RANGE = 8
 

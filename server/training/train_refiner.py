@@ -1,7 +1,5 @@
 """Trains `EdgeRefiner` on patches along garment outlines, with simulated coarse masks."""
 
-from pathlib import Path
-
 import cv2
 import numpy as np
 import torch
@@ -14,10 +12,12 @@ from app.vision.arrays import ByteArray, FloatArray
 from app.vision.framing import CLOSE_UP_SIZE
 from app.vision.model import compute_sigmoid
 from training.augmentation import vary_lighting
-from training.network import normalize_images
-from training.optimization import optimize_network
+from training.backbone import normalize_images
+from training.corrections import read_mask_corrections
+from training.dataset import LabeledPhoto
+from training.optimization import TrainingRun, optimize_network
 from training.refiner import EdgeRefiner
-from training.samples import SampleGenerator
+from training.samples import SampleGenerator, choose_photo
 
 STEP_COUNT = 6000
 PHOTOS_PER_BATCH = 6
@@ -31,7 +31,7 @@ def draw_smooth_noise(grid_size: int, size: int, rng: Generator) -> FloatArray:
 
 
 def simulate_coarse_mask(mask: ByteArray, rng: Generator) -> FloatArray:
-    """Degrade `mask` as `GarmentNetwork` does: rounded corners and a displaced, soft outline."""
+    """Degrade `mask` as `Segmenter` does: rounded corners and a displaced, soft outline."""
     size = CLOSE_UP_SIZE // 4
     small_mask = cv2.resize(mask, (size, size), interpolation=cv2.INTER_AREA) / np.float32(255)
     rows, columns = np.indices((size, size), np.float32)
@@ -50,11 +50,9 @@ def simulate_coarse_mask(mask: ByteArray, rng: Generator) -> FloatArray:
 
 
 def draw_patches(
-    samples: SampleGenerator, rng: Generator
+    samples: SampleGenerator, photo: LabeledPhoto, rng: Generator
 ) -> list[tuple[ByteArray, FloatArray, ByteArray]]:
-    """Return (image, coarse mask, target mask) patches from one photo with a reliable mask."""
-    probabilities = samples.probabilities * [photo.has_reliable_mask for photo in samples.photos]
-    photo = samples.photos[rng.choice(len(probabilities), p=probabilities / probabilities.sum())]
+    """Return (image, coarse mask, target mask) patches along the outline in `photo`."""
     sample = samples.render_garment(photo, CLOSE_UP_SIZE, is_close_up=True, rng=rng)
     coarse_mask = simulate_coarse_mask(sample.mask, rng)
     outline = np.argwhere(cv2.Canny(sample.mask, 100, 200))
@@ -69,16 +67,21 @@ def draw_patches(
     ]
 
 
-def train_refiner(data_directory: Path, checkpoint_path: Path, seed: int) -> None:
-    torch.manual_seed(seed)
-    samples = SampleGenerator(data_directory)
+def train_refiner(run: TrainingRun) -> None:
+    samples = SampleGenerator(run.data_directory)
+    # Disputed masks and correction polygons are accurate to a few pixels only.
+    weights = samples.weights * [
+        photo.is_mask_agreed and photo.image_id not in read_mask_corrections()
+        for photo in samples.photos
+    ]
     refiner = EdgeRefiner().to(memory_format=torch.channels_last)
     optimizer = torch.optim.AdamW(refiner.parameters(), lr=4e-3, weight_decay=0.02)
 
-    def compute_losses(rng: Generator) -> Tensor:
-        patches = [patch for _ in range(PHOTOS_PER_BATCH) for patch in draw_patches(samples, rng)]
+    def compute_losses(_step: int, rng: Generator) -> Tensor:
+        photos = [choose_photo(samples.photos, weights, rng) for _ in range(PHOTOS_PER_BATCH)]
+        patches = [patch for photo in photos for patch in draw_patches(samples, photo, rng)]
         images, coarse_masks, masks = default_collate(patches)
         logits = refiner(normalize_images(images), coarse_masks[:, None])
         return functional.binary_cross_entropy_with_logits(logits, masks[:, None] / 255)[None]
 
-    optimize_network(refiner, optimizer, compute_losses, STEP_COUNT, seed, checkpoint_path)
+    optimize_network(refiner, optimizer, compute_losses, STEP_COUNT, run)

@@ -26,7 +26,7 @@ export function StatsScreen(): ReactElement {
   const isPremium = useIsPremium();
   const loggedDayCount = useData((data) => data.wearRecords.size);
   const { openAddMenu } = useAddItem();
-  // The rankings start below the first screenful, so they render after it.
+  // The rankings are mostly outside the viewport, so they render after the charts.
   const rankingKinds = useDeferredValue<readonly ItemListKind[]>(LIST_KINDS, []);
   const { itemCount, rotationRatio, averageCostPerWear } = statistics;
   const header = <TabHeader title="Stats" />;

@@ -75,9 +75,8 @@ def average_lit_pixels(oklab: FloatArray) -> FloatArray:
     return mean
 
 
-def find_color_clusters(cutout: ByteArray) -> list[ColorCluster]:
-    """Return the fabric colors of RGBA `cutout`, largest share first."""
-    oklab = sample_garment_pixels(cutout)
+def find_color_clusters(oklab: FloatArray) -> list[ColorCluster]:
+    """Return the fabric colors among the result of `sample_garment_pixels`, largest share first."""
     points = discount_shading(oklab)
     groups = merge_similar_clusters(points, assign_clusters(points))
     return [

@@ -7,8 +7,8 @@ import numpy as np
 
 from app.vision.arrays import ByteArray, FloatArray
 
-SCENE_SIZE = 224
-CLOSE_UP_SIZE = 512
+NETWORK_SIZE = 256
+CLOSE_UP_SIZE = 2 * NETWORK_SIZE
 CLOSE_UP_MARGIN = 1.12
 # The ImageNet mean, which is zero after normalization.
 PADDING_COLOR = (124, 116, 104)
@@ -71,3 +71,7 @@ def resample_region(
         flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
         borderValue=border_value,
     )
+
+
+def halve_image(image: ByteArray) -> ByteArray:
+    return cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)

@@ -23,8 +23,10 @@ MIN_MULTICOLOR_CLUSTER_SHARE = 0.08
 MULTICOLOR_PROBABILITY = 0.4
 # Standard deviations, in OKLab, of the error that lighting causes in L, a and b.
 LIGHTING_ERROR = np.array([0.2, 0.05, 0.06])
-# How strongly the family of the uncorrected pixels is favored.
-PIXEL_FAMILY_ODDS = 2
+# Under neutral light the error is far smaller, so pixels that match an anchor are strong evidence.
+NEUTRAL_LIGHTING_ERROR = np.array([0.03, 0.005, 0.005])
+NEUTRAL_LIGHTING_ODDS = 12
+# How strongly a shop picture favors the family of its uncorrected pixels.
 STUDIO_PIXEL_FAMILY_ODDS = 1000
 STUDIO_BACKGROUND_LEVEL = 245
 CORRECTION_FRACTIONS = (0.0, 0.3, 0.45, 0.6, 0.8, 1.0)
@@ -43,6 +45,12 @@ def has_studio_background(pixels: ByteArray) -> bool:
     return bool(np.median(border.min(axis=1)) >= STUDIO_BACKGROUND_LEVEL)
 
 
+def compute_log_density(differences: FloatArray, deviations: FloatArray) -> FloatArray:
+    """Return the logarithm of a Gaussian that is 1 where `differences` is zero."""
+    log_density: FloatArray = -0.5 * ((differences / deviations) ** 2).sum(axis=-1)
+    return log_density
+
+
 def choose_main_color(
     clusters: list[ColorCluster], family_probabilities: FloatArray, pixel_family_odds: float
 ) -> tuple[int, int]:
@@ -58,7 +66,11 @@ def choose_main_color(
         np.log(pixel_family_odds) * np.array(is_pixel_family)
         + np.log([[cluster.share] for cluster in clusters])
         + np.log(family_probabilities[_FAMILY_INDEX_BY_ANCHOR] + 1e-6)
-        - 0.5 * ((differences / LIGHTING_ERROR) ** 2).sum(axis=2)
+        + np.logaddexp(
+            compute_log_density(differences, LIGHTING_ERROR),
+            compute_log_density(differences, NEUTRAL_LIGHTING_ERROR)
+            + np.log(NEUTRAL_LIGHTING_ODDS),
+        )
     )
     return divmod(int(log_likelihoods.argmax()), len(NAMED_COLORS))
 
@@ -91,7 +103,7 @@ def choose_garment_colors(
     is_multicolor = family_probabilities[MULTICOLOR_INDEX] > MULTICOLOR_PROBABILITY
     min_share = MIN_MULTICOLOR_CLUSTER_SHARE if is_multicolor else MIN_CLUSTER_SHARE
     clusters = [cluster for cluster in clusters if cluster.share >= min_share]
-    odds = STUDIO_PIXEL_FAMILY_ODDS if is_studio_lit else PIXEL_FAMILY_ODDS
+    odds = STUDIO_PIXEL_FAMILY_ODDS if is_studio_lit else 1
     cluster_index, anchor_index = choose_main_color(clusters, family_probabilities, odds)
     main_oklab = clusters.pop(cluster_index).oklab
     main_color = correct_toward_anchor(main_oklab, anchor_index)

@@ -32,3 +32,8 @@ TYPE_CLASS_COUNT = len(TYPE_NAMES) + 1
 COLOR_FAMILIES = tuple(ColorFamily)
 MULTICOLOR_INDEX = len(COLOR_FAMILIES)
 COLOR_CLASS_COUNT = len(COLOR_FAMILIES) + 1
+
+
+def is_clothing_category(category: str) -> bool:
+    """Clothing is one piece of fabric, and may be on a hanger."""
+    return category not in ("shoes", "accessory")

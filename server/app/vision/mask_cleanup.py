@@ -5,6 +5,7 @@ import numpy as np
 
 from app.vision.arrays import ByteArray, FloatArray
 from app.vision.hanger import remove_hanger_hook
+from app.vision.labels import is_clothing_category
 
 # Shares of the largest component's area. A pair of shoes is two components.
 MIN_COMPONENT_SHARE = 0.3
@@ -16,6 +17,8 @@ MAX_UNCERTAIN_SHARE = 0.3
 CONFIDENT_HOLE_LOGIT = -2.0
 CONFIDENT_GARMENT_LOGIT = 1.5
 CORRECTED_LOGIT = 8.0
+# The segmenter is unsure about thin heels and straps, which are worse to lose than to widen.
+SHOE_LOGIT_OFFSET = 0.7
 
 
 def keep_main_components(mask: ByteArray, min_share: float) -> ByteArray:
@@ -48,8 +51,10 @@ def fill_spurious_holes(mask: ByteArray, logits: FloatArray) -> ByteArray:
 
 def clean_mask_logits(logits: FloatArray, category: str) -> FloatArray:
     """Return `logits` with fragments and hanger hooks set low, and spurious holes set high."""
+    if category == "shoes":
+        logits = logits + SHOE_LOGIT_OFFSET
     predicted_mask = (logits > 0).astype(np.uint8)
-    is_clothing = category not in ("shoes", "accessory")
+    is_clothing = is_clothing_category(category)
     mask = keep_main_components(
         remove_hanger_hook(predicted_mask) if is_clothing else predicted_mask,
         MIN_COMPONENT_SHARE if is_clothing else MIN_PAIRED_COMPONENT_SHARE,

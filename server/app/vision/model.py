@@ -1,34 +1,41 @@
-"""Runs the two stages of the ONNX model."""
+"""Combines the networks' views of one photo into a prediction."""
 
 from dataclasses import dataclass
 from pathlib import Path
 
 import cv2
 import numpy as np
-import onnxruntime
 
 from app.vision.arrays import ByteArray, FloatArray
-from app.vision.framing import CLOSE_UP_SIZE, PADDING_COLOR, SCENE_SIZE, Region, resample_region
+from app.vision.framing import CLOSE_UP_SIZE, PADDING_COLOR, Region, halve_image, resample_region
+from app.vision.isolation import isolate_garment
 from app.vision.mask_cleanup import keep_main_components
+from app.vision.networks import GarmentNetworks
 
-DEFAULT_MODEL_PATH = Path(__file__).with_name("garment_model.onnx")
-OUTPUT_NAMES = ("mask_logits", "type_logits", "color_logits")
-PRIOR_MASK_SIZE = CLOSE_UP_SIZE // 4
-# The close-up shows the details that decide the type; the scene shows more of the lighting.
-SCENE_TYPE_WEIGHT = 0.2
-SCENE_COLOR_WEIGHT = 0.5
 # Lower than the final threshold, so that the close-up includes parts that are still uncertain.
-FRAMING_THRESHOLD = 0.35
+FRAMING_THRESHOLD = 0.15
 FRAMING_MIN_COMPONENT_SHARE = 0.1
+# Alone, the refiner follows stripes and prints near the outline, which makes it jagged.
+REFINER_WEIGHT = 0.55
+# The segmenter's votes on the scene, the close-up and its mirror image.
+TYPE_VOTE_WEIGHTS = (1, 2, 2)
+COLOR_VOTE_WEIGHTS = (2, 1, 1)
+# The segmenter's combined vote, and the classifier's.
+FINAL_TYPE_WEIGHTS = (1, 4)
+FINAL_COLOR_WEIGHTS = (2, 1)
+CLOSE_UP_SHAPE = (CLOSE_UP_SIZE, CLOSE_UP_SIZE)
 
 
 @dataclass(frozen=True)
 class Prediction:
     region: Region
-    """The part of the photo that `mask_logits` covers."""
+    """The part of the photo that `close_up` and `mask_logits` cover."""
 
+    close_up: ByteArray
     mask_logits: FloatArray
     type_probabilities: FloatArray
+    """From the segmenter alone, which also knows photos without a garment."""
+
     color_probabilities: FloatArray
 
 
@@ -37,57 +44,67 @@ def compute_sigmoid(logits: FloatArray) -> FloatArray:
     return probabilities
 
 
-def combine_votes(
-    scene_logits: FloatArray, close_up_logits: FloatArray, scene_weight: float
-) -> FloatArray:
-    logits = scene_weight * scene_logits + (1 - scene_weight) * close_up_logits
-    exponentials = np.exp(logits - logits.max())
+def combine_votes(logits: list[FloatArray], weights: tuple[float, ...]) -> FloatArray:
+    combined_logits = np.average(logits, axis=0, weights=weights)
+    exponentials = np.exp(combined_logits - combined_logits.max())
     probabilities: FloatArray = exponentials / exponentials.sum()
     return probabilities
+
+
+def mirror_image(image: FloatArray) -> FloatArray:
+    return cv2.flip(image, 1)
 
 
 class GarmentModel:
     """Locates the garment in the whole photo, then examines a close-up of it. Thread-safe."""
 
-    def __init__(self, model_path: Path, thread_count: int) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = thread_count
-        self._session = onnxruntime.InferenceSession(
-            model_path, options, providers=["CPUExecutionProvider"]
-        )
+    def __init__(self, model_directory: Path, thread_count: int) -> None:
+        self._networks = GarmentNetworks(model_directory, thread_count)
 
     def predict_garment(self, pixels: ByteArray) -> Prediction | None:
         """Return the prediction for RGB `pixels`, or None when nothing resembles a garment."""
         photo_region = Region(0, 0, pixels.shape[1], pixels.shape[0])
         # An integer-ratio area filter is several times faster than one for an arbitrary ratio.
-        doubled_scene = cv2.resize(pixels, (2 * SCENE_SIZE, 2 * SCENE_SIZE))
-        scene = cv2.resize(doubled_scene, (SCENE_SIZE, SCENE_SIZE), interpolation=cv2.INTER_AREA)
-        scene_logits, scene_types, scene_colors = self._run_stage(scene, prior_mask=None)
-        scene_mask = compute_sigmoid(scene_logits)
+        scene = self._networks.segment_image(halve_image(cv2.resize(pixels, CLOSE_UP_SHAPE)))
+        scene_mask = compute_sigmoid(scene.mask_logits)
         framing_mask = (scene_mask > FRAMING_THRESHOLD).astype(np.uint8)
         if not framing_mask.any():
             return None
 
         framing_mask = keep_main_components(framing_mask, FRAMING_MIN_COMPONENT_SHARE)
         region = photo_region.locate_mask(framing_mask).expand_to_close_up()
-        mask_logits, close_up_types, close_up_colors = self._run_stage(
-            resample_region(pixels, photo_region, region, (CLOSE_UP_SIZE,) * 2, PADDING_COLOR),
-            resample_region(scene_mask, photo_region, region, (PRIOR_MASK_SIZE,) * 2),
-        )
+        large_image = resample_region(pixels, photo_region, region, CLOSE_UP_SHAPE, PADDING_COLOR)
+        image = halve_image(large_image)
+        close_up = self._networks.segment_image(image)
+        mirrored = self._networks.segment_image(mirror_image(image))
+        mask_votes = [
+            resample_region(scene_mask, photo_region, region, scene_mask.shape),
+            compute_sigmoid(close_up.mask_logits),
+            compute_sigmoid(mirror_image(mirrored.mask_logits)),
+        ]
+        views = (scene, close_up, mirrored)
         return Prediction(
             region,
-            mask_logits,
-            combine_votes(scene_types, close_up_types, SCENE_TYPE_WEIGHT),
-            combine_votes(scene_colors, close_up_colors, SCENE_COLOR_WEIGHT),
+            image,
+            self._refine_outline(large_image, np.mean(mask_votes, axis=0)),
+            combine_votes([view.type_logits for view in views], TYPE_VOTE_WEIGHTS),
+            combine_votes([view.color_logits for view in views], COLOR_VOTE_WEIGHTS),
         )
 
-    def _run_stage(self, image: ByteArray, prior_mask: FloatArray | None) -> list[FloatArray]:
-        """Run the close-up stage if `prior_mask` is given, and otherwise the scene stage."""
-        unused_mask = np.zeros((PRIOR_MASK_SIZE, PRIOR_MASK_SIZE), np.float32)
-        inputs = {
-            "is_close_up": np.array(prior_mask is not None),
-            "image": image,
-            "prior_mask": unused_mask if prior_mask is None else prior_mask,
-        }
-        outputs: list[FloatArray] = self._session.run(OUTPUT_NAMES, inputs)
-        return outputs
+    def classify_type(self, prediction: Prediction, mask_logits: FloatArray) -> FloatArray:
+        """Return type probabilities that include the classifier's vote on the masked close-up."""
+        mask = compute_sigmoid(halve_image(mask_logits))
+        classifier_logits = self._networks.classify_type(isolate_garment(prediction.close_up, mask))
+        votes = [np.log(prediction.type_probabilities), classifier_logits]
+        return combine_votes(votes, FINAL_TYPE_WEIGHTS)
+
+    def classify_color(self, prediction: Prediction, statistics: FloatArray) -> FloatArray:
+        """Return color family probabilities that include the classifier's vote on `statistics`."""
+        votes = [np.log(prediction.color_probabilities), self._networks.classify_color(statistics)]
+        return combine_votes(votes, FINAL_COLOR_WEIGHTS)
+
+    def _refine_outline(self, image: ByteArray, coarse_mask: FloatArray) -> FloatArray:
+        clipped_mask = coarse_mask.clip(1e-4, 1 - 1e-4)
+        coarse_logits = cv2.resize(np.log(clipped_mask / (1 - clipped_mask)), CLOSE_UP_SHAPE)
+        refined_logits = self._networks.refine_mask(image, cv2.resize(coarse_mask, CLOSE_UP_SHAPE))
+        return cv2.addWeighted(refined_logits, REFINER_WEIGHT, coarse_logits, 1 - REFINER_WEIGHT, 0)

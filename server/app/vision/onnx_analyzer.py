@@ -1,5 +1,6 @@
 """The `GarmentAnalyzer` that runs the project's own model in the server's process."""
 
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
 import cv2
@@ -7,12 +8,15 @@ import numpy as np
 from PIL import Image
 
 from app.vision.analyzer import GarmentAnalysis
-from app.vision.color_clusters import find_color_clusters
+from app.vision.arrays import ByteArray
+from app.vision.color_clusters import find_color_clusters, sample_garment_pixels
+from app.vision.color_statistics import compute_color_statistics
 from app.vision.cutout import crop_to_alpha, encode_png, remove_halo, render_alpha
 from app.vision.garment_colors import choose_garment_colors, has_studio_background
 from app.vision.labels import CATEGORY_BY_TYPE_NAME
 from app.vision.mask_cleanup import clean_mask_logits, is_mask_plausible
-from app.vision.model import DEFAULT_MODEL_PATH, GarmentModel
+from app.vision.model import GarmentModel, Prediction
+from app.vision.networks import DEFAULT_MODEL_DIRECTORY
 from app.vision.transparency import flatten_photo, get_existing_cutout_alpha
 from app.vision.type_ranking import rank_types
 
@@ -22,22 +26,24 @@ MIN_GARMENT_PIXEL_COUNT = 256
 class OnnxGarmentAnalyzer:
     """Thread-safe: a call keeps no state outside its own arrays."""
 
-    def __init__(self, model_path: Path = DEFAULT_MODEL_PATH, thread_count: int = 1) -> None:
+    def __init__(
+        self, model_directory: Path = DEFAULT_MODEL_DIRECTORY, thread_count: int = 1
+    ) -> None:
         # OpenCV's pool is process-wide, and would otherwise use every core for each request.
         cv2.setNumThreads(thread_count)
-        self._model = GarmentModel(model_path, thread_count)
+        self._thread_count = thread_count
+        self._model = GarmentModel(model_directory, thread_count)
 
     def analyze(self, photo: Image.Image) -> GarmentAnalysis:
         no_garment = GarmentAnalysis(cutout_png=None, ranked_types=[], colors=[])
         pixels = flatten_photo(photo)
         prediction = self._model.predict_garment(pixels)
-        if prediction is None or not (ranked_types := rank_types(prediction.type_probabilities)):
+        if prediction is None or not (likely_types := rank_types(prediction.type_probabilities)):
             return no_garment
 
+        logits = clean_mask_logits(prediction.mask_logits, CATEGORY_BY_TYPE_NAME[likely_types[0]])
         existing_alpha = get_existing_cutout_alpha(photo)
         if existing_alpha is None:
-            category = CATEGORY_BY_TYPE_NAME[ranked_types[0]]
-            logits = clean_mask_logits(prediction.mask_logits, category)
             alpha = render_alpha(logits, prediction.region, photo.size)
             if cv2.countNonZero(alpha) < MIN_GARMENT_PIXEL_COUNT:
                 return no_garment
@@ -47,9 +53,22 @@ class OnnxGarmentAnalyzer:
             cutout = crop_to_alpha(np.asarray(photo.convert("RGB")), existing_alpha)
 
         is_usable = existing_alpha is not None or is_mask_plausible(prediction.mask_logits)
-        colors = choose_garment_colors(
-            find_color_clusters(cutout),
-            prediction.color_probabilities,
+        # These steps are independent, and PNG encoding alone takes about as long as the others.
+        with ThreadPoolExecutor(self._thread_count) as executor:
+            png = executor.submit(encode_png, cutout)
+            type_probabilities = executor.submit(self._model.classify_type, prediction, logits)
+            colors = executor.submit(self._find_colors, prediction, cutout, pixels)
+        if not (ranked_types := rank_types(type_probabilities.result())):
+            return no_garment
+        return GarmentAnalysis(png.result() if is_usable else None, ranked_types, colors.result())
+
+    def _find_colors(
+        self, prediction: Prediction, cutout: ByteArray, pixels: ByteArray
+    ) -> list[str]:
+        oklab = sample_garment_pixels(cutout)
+        statistics = compute_color_statistics(oklab, pixels)
+        return choose_garment_colors(
+            find_color_clusters(oklab),
+            self._model.classify_color(prediction, statistics),
             has_studio_background(pixels),
         )
-        return GarmentAnalysis(encode_png(cutout) if is_usable else None, ranked_types, colors)

@@ -10,7 +10,7 @@ from training.samples import SampleGenerator
 
 def draw_samples(data_directory, count):
     generator, rng = SampleGenerator(data_directory), np.random.default_rng(0)
-    return [generator.draw_sample(64, index % 2 == 0, rng) for index in range(count)]
+    return [generator.draw_sample(64, rng) for _ in range(count)]
 
 
 def test_validation_photos_are_never_drawn(data_directory):
@@ -39,5 +39,6 @@ def test_texture_splits_are_disjoint(data_directory):
 def test_close_up_is_filled_by_a_small_garment(seed):
     mask = np.zeros((400, 300), np.uint8)
     mask[20:60, 230:270] = 1
-    matrix = sample_view_matrix(mask, 64, is_close_up=True, rng=np.random.default_rng(seed))
+    rng = np.random.default_rng(seed)
+    matrix = sample_view_matrix(mask, 64, is_close_up=True, has_any_orientation=False, rng=rng)
     assert cv2.warpAffine(mask, matrix, (64, 64)).mean() > 0.4

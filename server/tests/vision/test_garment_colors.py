@@ -3,7 +3,7 @@ import pytest
 from PIL import ImageColor
 
 from app.colors import find_named_color
-from app.vision.color_clusters import find_color_clusters
+from app.vision.color_clusters import find_color_clusters, sample_garment_pixels
 from app.vision.garment_colors import choose_garment_colors
 from app.vision.labels import COLOR_CLASS_COUNT, COLOR_FAMILIES
 
@@ -16,7 +16,7 @@ def draw_stripes(*hex_colors, stripe_width=4):
 def choose_colors(cutout, predicted_family):
     probabilities = np.full(COLOR_CLASS_COUNT, 0.01)
     probabilities[COLOR_FAMILIES.index(predicted_family)] = 0.87
-    return choose_garment_colors(find_color_clusters(cutout), probabilities)
+    return choose_garment_colors(find_color_clusters(sample_garment_pixels(cutout)), probabilities)
 
 
 def get_families(hex_colors):

@@ -9,8 +9,6 @@ from torch.nn import functional
 from app.vision.labels import COLOR_CLASS_COUNT, TYPE_CLASS_COUNT
 from training.backbone import MobileNetV3, build_normalized_conv
 
-IMAGENET_MEAN = (0.485, 0.456, 0.406)
-IMAGENET_STANDARD_DEVIATION = (0.229, 0.224, 0.225)
 CONTRAST_CHANNELS = 16
 
 
@@ -19,13 +17,6 @@ class Prediction(NamedTuple):
     type_logits: Tensor
     color_logits: Tensor
     draft_mask_logits: Tensor
-
-
-def normalize_images(images: Tensor) -> Tensor:
-    """Convert uint8 (N, H, W, 3) images to normalized (N, 3, H, W) floats."""
-    mean = torch.tensor(IMAGENET_MEAN).view(1, 3, 1, 1) * 255
-    deviation = torch.tensor(IMAGENET_STANDARD_DEVIATION).view(1, 3, 1, 1) * 255
-    return (images.permute(0, 3, 1, 2).float() - mean) / deviation
 
 
 def pool_weighted(features: Tensor, weights: Tensor) -> Tensor:
@@ -68,7 +59,7 @@ class AppearanceContrast(nn.Module):
         return (appearance - average[:, :, None, None]).abs()
 
 
-class GarmentNetwork(nn.Module):
+class Segmenter(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.backbone = MobileNetV3()
