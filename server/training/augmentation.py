@@ -48,6 +48,11 @@ def blend_images(foreground: ByteArray, background: ByteArray, alpha: ByteArray)
     return cv2.blendLinear(foreground, background, weights, 1 - weights)
 
 
+def feather_mask(mask: ByteArray) -> ByteArray:
+    """Erode `mask`, which drops the rim of the original background, and soften its edge."""
+    return cv2.blur(cv2.erode(mask, np.ones((3, 3), np.uint8)), (3, 3))
+
+
 def composite_garment(
     garment: ByteArray, alpha: ByteArray, background: ByteArray, rng: Generator
 ) -> ByteArray:

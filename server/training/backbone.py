@@ -7,6 +7,8 @@ from typing import NamedTuple
 import torch
 from torch import Tensor, nn
 
+from app.vision.labels import TYPE_CLASS_COUNT
+
 
 class BlockSpec(NamedTuple):
     kernel_size: int
@@ -124,6 +126,10 @@ class MobileNetV3(nn.Module):
             images = block(images)
             outputs.append(images)
         return outputs
+
+
+def build_type_head() -> nn.Module:
+    return nn.Sequential(nn.Dropout(0.3), nn.Linear(1280, TYPE_CLASS_COUNT))
 
 
 def build_fine_tuning_optimizer(

@@ -7,7 +7,7 @@ import numpy as np
 from numpy.random import Generator
 
 from app.vision.arrays import ByteArray, FloatArray
-from training.augmentation import blend_images, build_rotation
+from training.augmentation import blend_images, build_rotation, feather_mask
 from training.corrections import Polygon, get_mask_correction, read_corrected_mask
 from training.dataset import LabeledPhoto, read_rgb
 
@@ -31,14 +31,13 @@ def warp_object(
 ) -> tuple[ByteArray, ByteArray]:
     """Return the pixels and alpha of `rgba` in a `size` px square, with `source` at `target`."""
     warped = cv2.warpAffine(rgba, np.column_stack([linear, target - linear @ source]), (size, size))
-    alpha = cv2.blur(cv2.erode(warped[..., 3], np.ones((3, 3), np.uint8)), (3, 3))
-    return cv2.cvtColor(warped, cv2.COLOR_RGBA2RGB), alpha
+    return cv2.cvtColor(warped, cv2.COLOR_RGBA2RGB), feather_mask(warped[..., 3])
 
 
 class DistractorGenerator:
     def __init__(self, photos: Sequence[LabeledPhoto]) -> None:
         self.clothing = [photo for photo in photos if photo.is_clothing]
-        self.small_items = [photo for photo in photos if not photo.is_clothing]
+        self.shoes_and_accessories = [photo for photo in photos if not photo.is_clothing]
         self.hands = [
             crop_hand(read_rgb(photo.photo_path), polygon)
             for photo in photos
@@ -47,7 +46,7 @@ class DistractorGenerator:
 
     def add_neighbor(self, image: ByteArray, mask: ByteArray, rng: Generator) -> ByteArray:
         """Draw another item behind the garment, cut off by the image's border."""
-        photos = self.clothing if rng.random() < 0.5 else self.small_items
+        photos = self.clothing if rng.random() < 0.5 else self.shoes_and_accessories
         photo, size = photos[rng.integers(len(photos))], len(image)
         rgba = np.dstack([read_rgb(photo.photo_path), read_corrected_mask(photo)])
         scale = size / len(rgba) * rng.uniform(0.5, 1.1)

@@ -14,6 +14,7 @@ from app.vision.framing import PADDING_COLOR, halve_image
 from app.vision.labels import COLOR_FAMILIES, NO_GARMENT_INDEX, TYPE_NAMES
 from training.augmentation import (
     composite_garment,
+    feather_mask,
     flatten_shading,
     recolor_panel,
     sample_view_matrix,
@@ -117,8 +118,7 @@ class SampleGenerator:
         if photo.is_clothing and rng.random() < 0.08:
             image, color_index = recolor_panel(image, mask, rng), MISSING_LABEL
         if rng.random() < get_composite_probability(photo):
-            # Erosion drops the rim of the original background, which would reveal the outline.
-            mask = cv2.blur(cv2.erode(mask, np.ones((3, 3), np.uint8)), (3, 3))
+            mask = feather_mask(mask)
             background = self.backgrounds.draw_background(size, rng)
             image = composite_garment(image, mask, background, rng)
         if rng.random() < (0.07 if photo.is_clothing else 0.2):

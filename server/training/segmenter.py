@@ -6,8 +6,8 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from app.vision.labels import COLOR_CLASS_COUNT, TYPE_CLASS_COUNT
-from training.backbone import MobileNetV3, build_normalized_conv
+from app.vision.labels import COLOR_CLASS_COUNT
+from training.backbone import MobileNetV3, build_normalized_conv, build_type_head
 
 CONTRAST_CHANNELS = 16
 
@@ -71,7 +71,7 @@ class Segmenter(nn.Module):
         self.stride_8 = DecoderStage(64, 40 + CONTRAST_CHANNELS, 32)
         self.stride_4 = DecoderStage(32, 24 + CONTRAST_CHANNELS, 16)
         self.mask_head = nn.Sequential(nn.Conv2d(16, 4, 3, padding=1), nn.PixelShuffle(2))
-        self.type_head = nn.Sequential(nn.Dropout(0.3), nn.Linear(1280, TYPE_CLASS_COUNT))
+        self.type_head = build_type_head()
         # ImageNet features are largely invariant to color, so the head also sees raw pixels.
         self.pixel_encoder = nn.Sequential(
             nn.Conv2d(3, 32, 1), nn.ReLU(inplace=True), *build_normalized_conv(32, 64, 1), nn.ReLU()

@@ -2,6 +2,7 @@ import type { Item, ItemImages } from '../types/item';
 import type { Collections } from '../types/storedData';
 import { UNDETECTED_VALUES } from './detection';
 import { getRecords, removeRecords, upsertRecords } from './records';
+import { clearOutdatedReasons } from './suggestion/reasons';
 
 type ItemCollections = Pick<Collections, 'items' | 'drafts'>;
 
@@ -39,6 +40,16 @@ export function updateItemOrDraft(
   const name = data.items.has(id) ? 'items' : 'drafts';
   const item = data[name].get(id);
   return item ? { [name]: upsertRecords(data[name], [getUpdated(item)]) } : {};
+}
+
+/** Like `updateItemOrDraft`, and also clears the outfit reasons that the change makes outdated. */
+export function updateItemAndReasons(
+  data: ItemCollections & Pick<Collections, 'outfits'>,
+  id: string,
+  getUpdated: (item: Item) => Item,
+): Partial<Collections> {
+  const updated = updateItemOrDraft(data, id, getUpdated);
+  return { ...updated, outfits: clearOutdatedReasons(data.outfits, data.items, updated.items ?? data.items) };
 }
 
 /** Moves at most `maxCount` of the drafts to the closet. Those in which no garment was found go last. */

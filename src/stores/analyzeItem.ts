@@ -1,8 +1,7 @@
 import { ServerUnreachableError } from '../api/errors';
 import type { AnalyzeOptions, AnalyzeResponse } from '../api/wardrobeApi';
 import { mergeDetection } from '../domain/detection';
-import { updateItemOrDraft } from '../domain/drafts';
-import { clearOutdatedReasons } from '../domain/suggestion/reasons';
+import { updateItemAndReasons } from '../domain/drafts';
 import type { Item } from '../types/item';
 import type { AppContext } from './appContext';
 import { getImageFormat, runImageTransaction, writeCutout, writeThumbnail } from './imageActions';
@@ -55,14 +54,12 @@ export async function analyzeItem(app: AppContext, item: Item, options: AnalyzeO
             imageCutoutPath: await writeCutout(transaction, cutoutPng),
           })
         : {};
-    await app.data.update((data) => {
-      const updated = updateItemOrDraft(data, item.id, (current) =>
+    await app.data.update((data) =>
+      updateItemAndReasons(data, item.id, (current) =>
         current.imageOriginalPath === item.imageOriginalPath
           ? { ...mergeDetection(current, detection), ...images }
           : current,
-      );
-      const outfits = clearOutdatedReasons(data.outfits, data.items, updated.items ?? data.items);
-      return { ...updated, outfits };
-    });
+      ),
+    );
   });
 }

@@ -1,7 +1,6 @@
 import { clearDetection } from '../domain/detection';
-import { findItemOrDraft, updateItemOrDraft } from '../domain/drafts';
+import { findItemOrDraft, updateItemAndReasons } from '../domain/drafts';
 import { applyItemEdits, type ItemEdit } from '../domain/itemEdits';
-import { clearOutdatedReasons } from '../domain/suggestion/reasons';
 import type { PickedPhoto } from '../services/photoService';
 import type { Item, ItemImages } from '../types/item';
 import type { AppContext } from './appContext';
@@ -53,16 +52,14 @@ export async function saveItemChanges(app: AppContext, itemId: string, changes: 
   let areImagesStale = false;
   await runImageTransaction(app, itemId, async (transaction) => {
     const images = await writeEditedImages(transaction, item, photoEdits);
-    await app.data.update((data) => {
-      const updated = updateItemOrDraft(data, itemId, (current) => {
+    await app.data.update((data) =>
+      updateItemAndReasons(data, itemId, (current) => {
         areImagesStale = images !== null && current.imageThumbnailPath !== item.imageThumbnailPath;
         if (areImagesStale) return current;
         const edited = { ...applyItemEdits(current, fieldEdits), ...images };
         return photoEdits.replacement ? queueNewPhoto(edited, data.drafts.has(itemId)) : edited;
-      });
-      const outfits = clearOutdatedReasons(data.outfits, data.items, updated.items ?? data.items);
-      return { ...updated, outfits };
-    });
+      }),
+    );
   });
   // A cut-out arrived while the files were being written, and it needs the same edits.
   if (areImagesStale) return saveItemChanges(app, itemId, changes);

@@ -26,16 +26,16 @@ def describe_item(item: CandidateItem) -> str:
 
 
 def _describe_pairing(top: CandidateItem, paired_item: CandidateItem) -> str:
-    top_name, partner_name = describe_item(top), describe_item(paired_item)
-    top_color, partner_color = get_main_color(top), get_main_color(paired_item)
-    if top_color and partner_color:
-        relation = get_color_relation(top_color, partner_color)
-        if relation is ColorRelation.SIMILAR or top_color.name == partner_color.name:
-            return f"{top_name} in tone with {partner_name}"
-        lightness_contrast = abs(top_color.lightness - partner_color.lightness)
+    top_name, paired_name = describe_item(top), describe_item(paired_item)
+    top_color, paired_color = get_main_color(top), get_main_color(paired_item)
+    if top_color and paired_color:
+        relation = get_color_relation(top_color, paired_color)
+        if relation is ColorRelation.SIMILAR or top_color.name == paired_color.name:
+            return f"{top_name} in tone with {paired_name}"
+        lightness_contrast = abs(top_color.lightness - paired_color.lightness)
         if relation is ColorRelation.OPPOSITE or lightness_contrast >= STRONG_LIGHTNESS_CONTRAST:
-            return f"{top_name} against {partner_name}"
-    return f"{top_name} with {partner_name}"
+            return f"{top_name} against {paired_name}"
+    return f"{top_name} with {paired_name}"
 
 
 def _describe_outerwear_cause(day: DayConditions) -> str:
