@@ -1,6 +1,16 @@
 import type { Row } from './rows';
 
 const QUARANTINE_KEY_PATTERN = /^quarantine\/\d+\/(.*)$/s;
+const NOTICE_KEY_PREFIX = 'quarantineNotices/';
+
+/** Returns the key of the empty row that exists until the user has been told that `key` was unreadable. */
+export function getNoticeKey(key: string): string {
+  return NOTICE_KEY_PREFIX + key;
+}
+
+export function isNoticeKey(key: string): boolean {
+  return key.startsWith(NOTICE_KEY_PREFIX);
+}
 
 /** Returns the key that a quarantined row came from, or undefined when `key` is not in quarantine. */
 export function getOriginalKey(key: string): string | undefined {

@@ -32,9 +32,19 @@ describe('an unreadable record', () => {
     expect(app.services.storage.rows.get('quarantine/0/items/shirt')).toBe(value);
   });
 
-  it('is reported at one start only', async () => {
+  it.each([0, 1, 2])('is reported after a process that was killed at write %d', async (writeIndex) => {
+    const services = await createServices({ 'items/shirt': '{' });
+    const fault = injectWriteFault(services, 'kill', writeIndex);
+    await restartTestApp(services);
+    fault.remove();
+
+    expect((await restartTestApp(services)).session.getState().quarantinedRecordCount).toBe(1);
+  });
+
+  it('is not reported once it is readable', async () => {
     const services = await createServices({ 'items/shirt': '{' });
     await restartTestApp(services);
+    services.storage.rows.set('quarantine/0/items/shirt', serializeRecord(shirt));
 
     expect((await restartTestApp(services)).session.getState().quarantinedRecordCount).toBe(0);
   });

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import type { StoredData } from '../types/storedData';
-import { createQuarantineRow, getOriginalKey } from './quarantine';
+import { createQuarantineRow, getNoticeKey, getOriginalKey, isNoticeKey } from './quarantine';
 import { createDataBuilder, getChangedRowBatches, getRecordName, MAX_ROW_LENGTH, type Row } from './rows';
 
 export interface LoadResult {
@@ -9,6 +9,8 @@ export interface LoadResult {
   unreadableKeys: string[];
   /** Keys of all records, from any load, that exist only in quarantine. */
   quarantinedKeys: ReadonlySet<string>;
+  /** The number of records, from any load, that were quarantined since the last `clearQuarantineNotices`. */
+  unreportedRecordCount: number;
 }
 
 /** One row for each record. Calls must not overlap. */
@@ -18,6 +20,7 @@ export interface Repository {
   /** Writes the difference. On failure it restores `previous` and rejects. */
   save(previous: StoredData, next: StoredData): Promise<void>;
   clearQuarantine(): Promise<void>;
+  clearQuarantineNotices(): Promise<void>;
 }
 
 interface ParsedRows extends LoadResult {
@@ -38,12 +41,16 @@ function parseRows(rows: readonly Row[], defaults: StoredData): ParsedRows {
   }
 
   const storedQuarantine = new Map(quarantineRows);
+  const unreadableKeys = unreadableRows.map(([key]) => key);
   const moves = [
     unreadableRows.map((row) => createQuarantineRow(row, storedQuarantine)),
-    unreadableRows.map(([key]): Row => [key, null]),
+    unreadableKeys.map((key): Row => [getNoticeKey(key), '']),
+    unreadableKeys.map((key): Row => [key, null]),
   ];
-  const unreadableKeys = unreadableRows.map(([key]) => key);
   const quarantinedKeys = new Set(unreadableKeys);
+  const noticeKeys = new Set(
+    [...storedQuarantine.keys(), ...unreadableKeys.map(getNoticeKey)].filter(isNoticeKey),
+  );
 
   // A record that a newer version wrote becomes readable again after an app update.
   for (const [quarantineKey, value] of quarantineRows) {
@@ -53,11 +60,20 @@ function parseRows(rows: readonly Row[], defaults: StoredData): ParsedRows {
       loadedKeys.add(key);
       quarantinedKeys.delete(key);
       moves.push([[key, value]], [[quarantineKey, null]]);
+      // An older copy does not replace the record that this load found unreadable.
+      if (!unreadableKeys.includes(key) && noticeKeys.delete(getNoticeKey(key)))
+        moves.push([[getNoticeKey(key), null]]);
     } else {
       quarantinedKeys.add(key);
     }
   }
-  return { data, unreadableKeys, quarantinedKeys, moves: moves.filter((batch) => batch.length > 0) };
+  return {
+    data,
+    unreadableKeys,
+    quarantinedKeys,
+    unreportedRecordCount: noticeKeys.size,
+    moves: moves.filter((batch) => batch.length > 0),
+  };
 }
 
 function checkRowLengths(rows: readonly Row[]): void {
@@ -93,6 +109,12 @@ export function createRepository(storage: KeyValueStorage): Repository {
     await writePendingBatches().catch(() => undefined);
   }
 
+  async function removeRows(matchesKey: (key: string) => boolean): Promise<void> {
+    await writePendingBatches();
+    const keys = (await storage.getAllKeys()).filter(matchesKey);
+    await writeBatch(keys.map((key) => [key, null]));
+  }
+
   return {
     async load(defaults) {
       const keys = await storage.getAllKeys();
@@ -117,10 +139,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
       }
     },
 
-    async clearQuarantine() {
-      await writePendingBatches();
-      const keys = (await storage.getAllKeys()).filter((key) => getOriginalKey(key) !== undefined);
-      await writeBatch(keys.map((key) => [key, null]));
-    },
+    clearQuarantine: () => removeRows((key) => getOriginalKey(key) !== undefined || isNoticeKey(key)),
+    clearQuarantineNotices: () => removeRows(isNoticeKey),
   };
 }

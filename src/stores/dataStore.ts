@@ -15,6 +15,8 @@ export interface DataStore extends Pick<StoreApi<StoredData>, 'getState' | 'getI
   update(getChanges: (data: StoredData) => Partial<StoredData>): Promise<void>;
   /** Deletes the copies of unreadable records. */
   clearQuarantine(): Promise<void>;
+  /** Records that the user has been told about every quarantined record. */
+  clearQuarantineNotices(): Promise<void>;
 }
 
 export function createDataStore(storage: KeyValueStorage, defaults: StoredData): DataStore {
@@ -47,5 +49,6 @@ export function createDataStore(storage: KeyValueStorage, defaults: StoredData):
         setState(next);
       }),
     clearQuarantine: () => enqueueTask(repository.clearQuarantine),
+    clearQuarantineNotices: () => enqueueTask(repository.clearQuarantineNotices),
   };
 }

@@ -37,7 +37,7 @@ async function runLoad(app: AppContext): Promise<void> {
     const result = await app.data.load();
     // It ends before `ready`, so no photo is being added yet. After a failure, the next start repeats it.
     await runMaintenance(app, result).catch(() => undefined);
-    app.session.setState({ loadStatus: 'ready', quarantinedRecordCount: result.unreadableKeys.length });
+    app.session.setState({ loadStatus: 'ready', quarantinedRecordCount: result.unreportedRecordCount });
   } catch {
     app.session.setState({ loadStatus: 'failed' });
   }
@@ -52,4 +52,10 @@ export async function loadData(app: AppContext): Promise<void> {
   const load = runningLoads.get(app) ?? runLoad(app).finally(() => runningLoads.delete(app));
   runningLoads.set(app, load);
   await load;
+}
+
+/** Never rejects: after a failed write, the next start shows the notice again. */
+export async function acknowledgeQuarantine(app: AppContext): Promise<void> {
+  app.session.setState({ quarantinedRecordCount: 0 });
+  await app.data.clearQuarantineNotices().catch(() => undefined);
 }

@@ -6,7 +6,7 @@ import type { LocalDate } from '../types/calendar';
 /** State of the running process. Nothing here is stored. */
 export interface SessionState {
   loadStatus: 'loading' | 'ready' | 'failed';
-  /** Records that failed to load at this start. */
+  /** Records that failed to load, in any process, and that the user has not been told about. */
   quarantinedRecordCount: number;
   /** Advances every minute and on foreground. Subscribe to it for work that depends on the time. */
   now: Date;
