@@ -73,6 +73,6 @@ export function moveDraftsToCloset(
 }
 
 /** True when the item has no category and no detection is going to supply one. */
-export function needsManualTags(item: Pick<Item, 'category' | 'aiStatus'>): boolean {
+function needsManualTags(item: Pick<Item, 'category' | 'aiStatus'>): boolean {
   return item.category === null && item.aiStatus !== 'pending';
 }

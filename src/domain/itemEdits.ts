@@ -41,6 +41,21 @@ export function applyItemEdits(item: Item, edits: readonly ItemEdit[]): Item {
   return edits.reduce(applyItemEdit, item);
 }
 
+/**
+ * Returns the field that must be filled in before `edited` is saved. `isDetectionPending` excuses the fields that
+ * detection will supply. An item that is already stored with a category and no color stays editable.
+ */
+export function findMissingField(
+  stored: Item,
+  edited: Item,
+  isDetectionPending: boolean,
+): 'category' | 'colors' | null {
+  if (edited.category === null && !isDetectionPending) return 'category';
+  const isColorPending = isDetectionPending && !edited.editedFields.includes('colors');
+  const isStoredWithoutColor = stored.category !== null && stored.colors.length === 0;
+  return edited.colors.length > 0 || isColorPending || isStoredWithoutColor ? null : 'colors';
+}
+
 /** Returns the catalog's name for `text` when it has one ("T-Shirt " is "t-shirt"), else the trimmed text. */
 export function normalizeTypeName(text: string): string {
   const name = text.trim().replace(/\s+/g, ' ');

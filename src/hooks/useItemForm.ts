@@ -2,8 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 
 import { useToast } from '../components/common/ToastProvider';
 import { countOccurrences } from '../domain/closetFilter';
-import { needsManualTags } from '../domain/drafts';
-import { applyItemEdits, type ItemEdit } from '../domain/itemEdits';
+import { applyItemEdits, findMissingField, type ItemEdit } from '../domain/itemEdits';
 import { formatPriceInput, parsePrice } from '../domain/priceInput';
 import { addTags } from '../domain/tags';
 import { saveItemChanges, type PhotoEdits } from '../stores/itemEditActions';
@@ -14,6 +13,11 @@ import { useSaveAction } from './useSaveAction';
 /** The content of the text inputs. `tag` is text that is not a tag yet. */
 type FormTexts = Record<'price' | 'brand' | 'notes' | 'tag', string>;
 type FormErrors = Partial<Record<'price' | 'tag', string>>;
+
+const MISSING_FIELD_MESSAGES = {
+  category: 'Choose a category first, so Togs can use this in outfits.',
+  colors: 'Choose a colour first, so Togs can match this with your other clothes.',
+};
 
 export interface ItemFormState {
   storedItem: Item;
@@ -98,8 +102,10 @@ export function useItemForm(item: Item): ItemFormState {
       );
       return false;
     }
-    if (needsManualTags(editedItem) && !photoEdits.replacement) {
-      showToast('Choose a category first, so Togs can use this in outfits.');
+    const isDetectionPending = storedItem.aiStatus === 'pending' || Boolean(photoEdits.replacement);
+    const missingField = findMissingField(storedItem, editedItem, isDetectionPending);
+    if (missingField) {
+      showToast(MISSING_FIELD_MESSAGES[missingField]);
       return false;
     }
 

@@ -63,12 +63,24 @@ it('refuses to save without a category after a failed detection', async () => {
   expect(getItems(app)).toEqual([]);
 });
 
-it('saves a manual category after a failed detection', async () => {
+it('refuses to save without a color after a failed detection', async () => {
   const app = await takePhoto(({ api }) => (api.behavior = 'unavailable'));
   await pressControl('Category, Choose');
   await pressControl('Shoes', 'radio');
   await pressControl('Save to closet');
-  expect(getItems(app)).toMatchObject([{ category: 'shoes', aiStatus: 'failed' }]);
+  expect(screen.getByText(/Choose a colour first/)).toBeOnTheScreen();
+  expect(getItems(app)).toEqual([]);
+});
+
+it('saves a manual category and color after a failed detection', async () => {
+  const app = await takePhoto(({ api }) => (api.behavior = 'unavailable'));
+  await pressControl('Category, Choose');
+  await pressControl('Shoes', 'radio');
+  await pressControl('Colours, Choose');
+  await pressControl('Cream', 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save to closet');
+  expect(getItems(app)).toMatchObject([{ category: 'shoes', colors: ['#EFE4C8'], aiStatus: 'failed' }]);
 });
 
 it('refuses a price that is not a number', async () => {

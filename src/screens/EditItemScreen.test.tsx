@@ -33,6 +33,25 @@ it('saves a second color', async () => {
   expect(getItem(app).colors).toEqual(['#141414', '#EFE4C8']);
 });
 
+it('refuses to remove the last color', async () => {
+  const app = await openEditor();
+  await pressControl('Colours, Black');
+  await pressControl('Black', 'checkbox');
+  await pressControl('Done');
+  await pressControl('Save changes');
+  expect(getItem(app).colors).toEqual(coat.colors);
+});
+
+it('saves an edit of an item that was stored without a color', async () => {
+  const app = await renderApp({ items: [{ ...coat, colors: [] }] });
+  await openTab('Closet');
+  await pressControl('coat');
+  await pressControl(/^Edit/);
+  fireEvent.changeText(screen.getByLabelText('Brand'), 'Acme');
+  await pressControl('Save changes');
+  expect(getItem(app).brand).toBe('Acme');
+});
+
 it('closes without a warning when a change was undone', async () => {
   await openEditor();
   await pressControl('Summer', 'checkbox');
