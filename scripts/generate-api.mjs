@@ -1,4 +1,4 @@
-// Writes the OpenAPI file and the app's copies of the server's types, catalog and palette.
+// Writes the OpenAPI file and the app's copies of the server's types, catalog, palette and outfit rules.
 // With --check, writes nothing and fails if a file is stale.
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
@@ -11,7 +11,7 @@ const SCHEMA_HEADER = '// Generated from server/openapi.json by `npm run generat
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
-const { openapi, garmentTypes, namedColors } = JSON.parse(
+const { openapi, garmentTypes, namedColors, outfitRules } = JSON.parse(
   execFileSync('poetry', ['run', 'python', '-m', 'app.export'], { cwd: 'server' }).toString(),
 );
 const schemaAst = await openapiTS(structuredClone(openapi), { defaultNonNullable: false });
@@ -21,6 +21,7 @@ const sourceByPath = {
   'src/api/generated/schema.ts': SCHEMA_HEADER + astToString(schemaAst),
   'src/api/generated/garmentTypes.json': JSON.stringify(garmentTypes),
   'src/api/generated/namedColors.json': JSON.stringify(namedColors),
+  'src/api/generated/outfitRules.json': JSON.stringify(outfitRules),
 };
 
 for (const [path, source] of Object.entries(sourceByPath)) {

@@ -8,6 +8,8 @@ from pydantic.alias_generators import to_camel
 
 from app.catalog import GARMENT_TYPES, GarmentType
 from app.colors import NAMED_COLORS, NamedColor
+from app.recommendation.day import COLD_FEELS_LIKE_C, WARMTH_THRESHOLDS_C, WET_PRECIP_PROB
+from app.recommendation.pair_terms import BELTED_TYPES
 from app.routes.api import create_api
 
 
@@ -20,6 +22,12 @@ def main() -> None:
         "openapi": create_api().openapi(),
         "garmentTypes": [_to_camel_case_dict(entry) for entry in GARMENT_TYPES.values()],
         "namedColors": [_to_camel_case_dict(entry) for entry in NAMED_COLORS],
+        "outfitRules": {
+            "warmthThresholdsC": WARMTH_THRESHOLDS_C,
+            "coldFeelsLikeC": COLD_FEELS_LIKE_C,
+            "wetPrecipProb": WET_PRECIP_PROB,
+            "beltedTypes": BELTED_TYPES,
+        },
     }
     print(json.dumps(export))
 

@@ -51,3 +51,19 @@ it('stops retrying once the request is aborted', async () => {
   setTimeout(() => controller.abort(), 1500);
   expect(await getAttemptTimes({ status: 503 }, controller.signal)).toEqual([0, 1000]);
 });
+
+it('rejects without waiting for the retry delay once the request is aborted', async () => {
+  const controller = new AbortController();
+  const onRejected = jest.fn();
+  const adapter = (config) =>
+    Promise.reject(new AxiosError('Request failed', AxiosError.ERR_NETWORK, config));
+  createHttpClient('http://server.test', TIMEOUT_MS)
+    .post('/', {}, { adapter, signal: controller.signal })
+    .catch(onRejected);
+  await jest.advanceTimersByTimeAsync(100);
+
+  controller.abort();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onRejected).toHaveBeenCalledWith(expect.objectContaining({ code: AxiosError.ERR_CANCELED }));
+});

@@ -30,7 +30,7 @@ const PHOTO = { uri: 'file:///images/a.jpg', name: 'a.jpg', type: 'image/jpeg' }
 const SUGGEST_REQUEST = {
   items: [{ id: 'a', category: 'top', type: 'shirt', colors: ['#1F3A5F'], warmth: 2, formality: 4 }],
   occasion: 'work',
-  weather: { tempC: 8, feelsLikeC: 6, precipProb: 70, windKph: 14, conditions: 'Rain' },
+  weather: { tempC: 8, feelsLikeC: 6, precipProb: 70, conditions: 'Rain' },
 };
 
 let server;

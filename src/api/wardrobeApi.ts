@@ -23,7 +23,7 @@ export interface AnalyzeOptions {
   onUploadComplete?: () => void;
 }
 
-/** Both methods reject with `ServerUnreachableError` when no response arrives. */
+/** Both methods reject as soon as `signal` aborts, and with `ServerUnreachableError` when no response arrives. */
 export interface WardrobeApi {
   analyzePhoto(photo: PhotoFile, options?: AnalyzeOptions): Promise<AnalyzeResponse>;
   suggestOutfit(request: SuggestRequest, signal?: AbortSignal): Promise<SuggestResponse>;

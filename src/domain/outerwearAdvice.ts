@@ -1,13 +1,12 @@
 import type { TemperatureUnit } from '../types/settings';
-import type { WeatherIcon } from '../types/weather';
 import { formatClockTime, formatHour } from './dates';
 import { capitalizeFirst } from './text';
 import {
   formatTemperature,
+  getExpectedPrecipitation,
   isColdExpected,
   isOuterwearNeeded,
-  isPrecipitationExpected,
-  OUTERWEAR_PRECIP_PROB,
+  type Precipitation,
   type WeatherOutlook,
 } from './weather';
 
@@ -25,14 +24,12 @@ interface AdviceOptions {
   coatName?: string;
 }
 
-const PRECIPITATION_NOUNS: Partial<Record<WeatherIcon, string>> = { snow: 'snow', thunderstorm: 'storms' };
+const PRECIPITATION_NOUNS = { rain: 'rain', snow: 'snow', thunderstorm: 'storms' };
 
-function describePrecipitation(outlook: WeatherOutlook, uses24HourClock: boolean): string {
-  const firstPrecipitationHour = outlook.hours.find((hour) => hour.precipProb >= OUTERWEAR_PRECIP_PROB);
-  const noun = PRECIPITATION_NOUNS[(firstPrecipitationHour ?? outlook).icon] ?? 'rain';
-  if (!firstPrecipitationHour || firstPrecipitationHour === outlook.hours[0]) return `${noun} likely now`;
-  const { time } = firstPrecipitationHour;
-  return `${noun} from ${uses24HourClock ? formatClockTime(time, true) : formatHour(time, false)}`;
+function describePrecipitation({ kind, startTime }: Precipitation, uses24HourClock: boolean): string {
+  const noun = PRECIPITATION_NOUNS[kind];
+  if (startTime === null) return `${noun} likely now`;
+  return `${noun} from ${uses24HourClock ? formatClockTime(startTime, true) : formatHour(startTime, false)}`;
 }
 
 function describeCold(outlook: WeatherOutlook, unit: TemperatureUnit): string {
@@ -53,8 +50,9 @@ export function getOuterwearAdvice(
   { unit, uses24HourClock, coatName }: AdviceOptions,
 ): OuterwearAdvice | null {
   if (!outlook || !isOuterwearNeeded(outlook)) return null;
+  const precipitation = getExpectedPrecipitation(outlook);
   const causes = [
-    isPrecipitationExpected(outlook) && describePrecipitation(outlook, uses24HourClock),
+    precipitation && describePrecipitation(precipitation, uses24HourClock),
     isColdExpected(outlook) && describeCold(outlook, unit),
   ].filter(Boolean);
   return { title: getAdviceTitle(outlook, coatName), detail: `${capitalizeFirst(causes.join(', '))}.` };

@@ -1,3 +1,4 @@
+import outfitRules from '../api/generated/outfitRules.json';
 import type { TemperatureUnit } from '../types/settings';
 import type { Forecast, HourlyForecast, WeatherIcon, WeatherSnapshot } from '../types/weather';
 import { combineDateAndTime, HOUR_MS, toLocalDate } from './dates';
@@ -5,8 +6,8 @@ import { combineDateAndTime, HOUR_MS, toLocalDate } from './dates';
 export const FORECAST_HOUR_COUNT = 7 * 24;
 const OUTLOOK_HOUR_COUNT = 12;
 const END_OF_DAY_TIME = '23:00';
-export const OUTERWEAR_FEELS_LIKE_C = 15;
-export const OUTERWEAR_PRECIP_PROB = 60;
+export const OUTERWEAR_FEELS_LIKE_C = outfitRules.coldFeelsLikeC;
+const OUTERWEAR_PRECIP_PROB = outfitRules.wetPrecipProb;
 
 export const CONDITION_LABELS: Record<WeatherIcon, string> = {
   'clear-day': 'Sunny',
@@ -24,7 +25,7 @@ export const CONDITION_LABELS: Record<WeatherIcon, string> = {
 type CurrentWeather = Omit<Forecast, 'hourly'>;
 
 /** The weather at one instant and over the 12 hours after it. */
-export interface WeatherOutlook extends Omit<CurrentWeather, 'precipProb'> {
+export interface WeatherOutlook extends Omit<CurrentWeather, 'precipProb' | 'windKph'> {
   /** Starts with the hour in progress. */
   hours: HourlyForecast[];
   minFeelsLikeC: number;
@@ -73,7 +74,6 @@ export function getWeatherOutlook(snapshot: WeatherSnapshot | null, time: Date):
     feelsLikeC: current.feelsLikeC,
     conditions: current.conditions,
     icon: current.icon,
-    windKph: current.windKph,
     hours,
     minFeelsLikeC: Math.min(current.feelsLikeC, ...hours.map(getFeelsLikeC)),
     maxPrecipProb: Math.max(current.precipProb, ...hours.map((hour) => hour.precipProb)),
@@ -89,8 +89,21 @@ export function isPrecipitationExpected(outlook: WeatherOutlook): boolean {
   return outlook.maxPrecipProb >= OUTERWEAR_PRECIP_PROB;
 }
 
-export function isSnowExpected(outlook: WeatherOutlook): boolean {
-  return outlook.icon === 'snow' || outlook.hours.some((hour) => hour.icon === 'snow');
+export interface Precipitation {
+  kind: Extract<WeatherIcon, 'rain' | 'snow' | 'thunderstorm'>;
+  /** ISO 8601. Null when it is likely in the current hour. */
+  startTime: string | null;
+}
+
+/** The first hour in which precipitation is likely decides its kind. Returns null when there is none. */
+export function getExpectedPrecipitation(outlook: WeatherOutlook): Precipitation | null {
+  if (!isPrecipitationExpected(outlook)) return null;
+  const firstHour = outlook.hours.find((hour) => hour.precipProb >= OUTERWEAR_PRECIP_PROB);
+  const { icon } = firstHour ?? outlook;
+  return {
+    kind: icon === 'snow' || icon === 'thunderstorm' ? icon : 'rain',
+    startTime: firstHour && firstHour !== outlook.hours[0] ? firstHour.time : null,
+  };
 }
 
 /** The single predicate behind the banner, the notification, outfit validity and the server request. */

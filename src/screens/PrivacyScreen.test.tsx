@@ -19,7 +19,6 @@ const FIELD_DESCRIPTIONS = {
   feelsLikeC: 'feels-like temperature now',
   minFeelsLikeC: 'at its lowest',
   precipProb: 'chance of rain',
-  windKph: 'wind',
   conditions: 'conditions',
   occasion: 'occasion',
   lockedItemIds: 'items to include',

@@ -27,7 +27,7 @@ const SECTIONS: DocumentSection[] = [
       },
       {
         label: 'The weather, without the place',
-        text: 'Temperature, feels-like temperature now and at its lowest, chance of rain, wind, conditions, and whether you need outerwear.',
+        text: 'Temperature, feels-like temperature now and at its lowest, chance of rain, conditions, and whether you need outerwear.',
       },
       {
         label: 'Your request',

@@ -7,7 +7,7 @@ import type { OutfitContext } from '../domain/suggestion/revision';
 import { isValidOutfit } from '../domain/suggestion/validity';
 import { getOutfitHistory, hasPreviousTop, isOutfitShown } from '../domain/suggestion/variety';
 import { buildOutfitName, buildReason } from '../domain/suggestion/wording';
-import { isSnowExpected, type WeatherOutlook } from '../domain/weather';
+import { CONDITION_LABELS, getExpectedPrecipitation, type WeatherOutlook } from '../domain/weather';
 import { CATEGORIES, type Item } from '../types/item';
 import type { Occasion, Outfit } from '../types/outfit';
 import type { StoredData } from '../types/storedData';
@@ -38,6 +38,7 @@ export function buildSuggestRequest(
 ): SuggestRequest {
   const isOverLimit = listCandidateItems(candidates).length > MAX_SENT_ITEM_COUNT;
   const maxSlotSize = isOverLimit ? MAX_SENT_ITEM_COUNT / CATEGORIES.length : Infinity;
+  const precipitation = getExpectedPrecipitation(outlook);
   return {
     items: CATEGORIES.flatMap((category) =>
       candidates.slots[category].slice(0, maxSlotSize).map((item) => ({
@@ -59,8 +60,7 @@ export function buildSuggestRequest(
       feelsLikeC: outlook.feelsLikeC,
       minFeelsLikeC: outlook.minFeelsLikeC,
       precipProb: outlook.maxPrecipProb,
-      windKph: outlook.windKph,
-      conditions: isSnowExpected(outlook) ? 'Snow' : outlook.conditions,
+      conditions: precipitation ? CONDITION_LABELS[precipitation.kind] : outlook.conditions,
     },
     lockedItemIds: candidates.lockedItems.map((item) => item.id),
     excludedItemIdSets: history.recentItemIdSets.slice(0, MAX_EXCLUDED_SET_COUNT),
@@ -77,15 +77,8 @@ async function fetchServerOutfit(
 ): Promise<OutfitSelection | null> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), SERVER_TIMEOUT_MS);
-  const timeout = new Promise<null>((resolve) =>
-    controller.signal.addEventListener('abort', () => resolve(null)),
-  );
   try {
-    const response = await Promise.race([
-      app.services.api.suggestOutfit(request, controller.signal),
-      timeout,
-    ]);
-    if (!response) return null;
+    const response = await app.services.api.suggestOutfit(request, controller.signal);
     const candidateItems = new Map(listCandidateItems(candidates).map((item) => [item.id, item]));
     const items = getRecords(candidateItems, response.itemIds);
     const isValid =

@@ -16,7 +16,6 @@ MAX_KNITWEAR_FEELS_LIKE_C = 8
 FREEZING_C = 0
 MIN_SUN_HAT_TEMP_C = 18
 HEADWEAR_TYPES = frozenset({"cap", "hat", "beanie"})
-BELTED_TYPES = frozenset({"jeans", "trousers"})
 
 
 def score_usefulness(accessory: CandidateItem, day: DayConditions) -> float:
@@ -42,8 +41,6 @@ def _score_accessory(accessory: CandidateItem, day: DayConditions) -> float:
 
 def _can_wear(accessory: CandidateItem, outfit: Sequence[CandidateItem]) -> bool:
     worn_types = {item.type for item in outfit}
-    if accessory.type == "belt" and not worn_types & BELTED_TYPES:
-        return False
     if accessory.type in HEADWEAR_TYPES and worn_types & HEADWEAR_TYPES:
         return False
     return accessory.type not in worn_types and not any(

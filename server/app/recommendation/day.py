@@ -5,9 +5,11 @@ from dataclasses import dataclass
 from app.catalog import Occasion
 from app.schemas.suggest import SuggestRequest
 
+# The app receives these three constants through `generate:api`.
 WARMTH_THRESHOLDS_C = (25, 18, 12, 5)
 COLD_FEELS_LIKE_C = 15
 WET_PRECIP_PROB = 60
+
 DRY_PRECIP_PROB = 30
 
 

@@ -2,13 +2,14 @@
 
 from itertools import product
 
-from app.catalog import Category
+from app.catalog import GARMENT_TYPES, Category
 from app.recommendation.harmony import ColorRelation, get_color_relation, get_main_color
 from app.schemas.suggest import CandidateItem
 
 VIVID_CHROMA = 0.12
 MIN_LIGHTNESS_CONTRAST = 0.15
 DARK_LIGHTNESS = 0.35
+BELTED_TYPES = ("jeans", "trousers")
 COLOR_RELATION_SCORES = {
     ColorRelation.BOTH_NEUTRAL: 0.0,
     ColorRelation.ONE_NEUTRAL: 0.1,
@@ -39,7 +40,20 @@ AWKWARD_PAIRINGS = (
 )
 
 
+def is_one_piece(item: CandidateItem) -> bool:
+    garment_type = GARMENT_TYPES.get(item.type)
+    return item.category is Category.TOP and garment_type is not None and garment_type.is_one_piece
+
+
+def _lacks_belt_loops(item: CandidateItem) -> bool:
+    """Return True when `item` covers the waist but cannot hold a belt."""
+    covers_waist = item.category is Category.BOTTOM or is_one_piece(item)
+    return covers_waist and item.type not in BELTED_TYPES
+
+
 def is_forbidden_pairing(first: CandidateItem, second: CandidateItem) -> bool:
+    if "belt" in (first.type, second.type):
+        return _lacks_belt_loops(first) or _lacks_belt_loops(second)
     return frozenset((first.type, second.type)) in FORBIDDEN_PAIRINGS
 
 

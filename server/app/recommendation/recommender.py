@@ -9,8 +9,9 @@ from app.recommendation.accessories import (
     add_accessories,
 )
 from app.recommendation.day import build_day_conditions
+from app.recommendation.pair_terms import is_one_piece
 from app.recommendation.reason import build_reason
-from app.recommendation.search import GarmentSearch, Slots, is_one_piece
+from app.recommendation.search import GarmentSearch, Slots
 from app.schemas.suggest import CandidateItem, SuggestRequest, SuggestResponse
 
 

@@ -5,12 +5,11 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
-from app.catalog import GARMENT_TYPES, Category
-from app.recommendation.accessories import BELTED_TYPES
+from app.catalog import Category
 from app.recommendation.day import DayConditions
 from app.recommendation.item_terms import is_previous_top, is_unwearable, score_item
 from app.recommendation.outfit_terms import score_garments
-from app.recommendation.pair_terms import is_forbidden_pairing, score_pair
+from app.recommendation.pair_terms import is_forbidden_pairing, is_one_piece, score_pair
 from app.schemas.suggest import CandidateItem
 
 SHORTLIST_SIZE = 7
@@ -18,17 +17,6 @@ BEAM_WIDTH = 24
 BASE_CATEGORIES = (Category.TOP, Category.BOTTOM, Category.SHOES)
 
 Slots = Mapping[Category, Sequence[CandidateItem]]
-
-
-def is_one_piece(item: CandidateItem) -> bool:
-    garment_type = GARMENT_TYPES.get(item.type)
-    return item.category is Category.TOP and garment_type is not None and garment_type.is_one_piece
-
-
-def lacks_belt_loops(garment: CandidateItem, accessory: CandidateItem) -> bool:
-    """Return True when `accessory` is a belt and `garment` covers the waist but cannot hold it."""
-    covers_waist = garment.category is Category.BOTTOM or is_one_piece(garment)
-    return accessory.type == "belt" and covers_waist and garment.type not in BELTED_TYPES
 
 
 class PartialOutfit(NamedTuple):
@@ -109,7 +97,6 @@ class GarmentSearch:
         # A one-piece fills two slots, so that it competes fairly with a top and a bottom.
         score = outfit.score + self._item_scores[garment.id] * (2 if is_one_piece(garment) else 1)
         violation_count = outfit.violation_count + is_unwearable(garment, self.day)
-        violation_count += any(lacks_belt_loops(garment, item) for item in self.locked_accessories)
         for other in (*outfit.garments, *self.locked_accessories):
             pair_ids = (other.id, garment.id)
             if pair_ids not in self._pair_scores:

@@ -36,7 +36,6 @@ class WeatherSummary(ApiModel):
         default=None, description="Minimum over the next 12 hours."
     )
     precip_prob: float = Field(ge=0, le=100, description="Maximum over the next 12 hours.")
-    wind_kph: float = Field(ge=0, le=500)
     conditions: str = Field(max_length=80)
 
 

@@ -70,3 +70,9 @@ def test_oversized_body_without_content_length_is_rejected(client):
     chunks = iter([b" " * MAX_BODY_BYTES, b"{}"])
     response = client.post("/v1/suggest", content=chunks, headers=JSON_HEADERS)
     assert get_error(response) == (413, "request_too_large")
+
+
+def test_wind_speed_from_a_released_app_is_ignored(client):
+    body = build_suggest_body()
+    body["weather"]["windKph"] = 14
+    assert post_suggest(client, body).status_code == 200

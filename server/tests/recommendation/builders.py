@@ -24,7 +24,6 @@ def build_weather(temp_c=20, precip_prob=0, conditions="Cloudy"):
         temp_c=temp_c,
         feels_like_c=temp_c,
         precip_prob=precip_prob,
-        wind_kph=5,
         conditions=conditions,
     )
 

@@ -50,6 +50,15 @@ def test_locked_accessory_rules_out_a_bottom_that_does_not_suit_it(accessory):
     assert "jeans" in outfit.item_ids
 
 
+@pytest.mark.parametrize(
+    ("garments", "is_belt_expected"),
+    [(["t-shirt", "jeans"], True), (["t-shirt", "skirt"], False), (["dress"], False)],
+)
+def test_belt_is_added_only_to_a_belted_bottom(garments, is_belt_expected):
+    outfit = recommend_outfit([*garments, "sneakers", "belt"])
+    assert ("belt" in outfit.item_ids) is is_belt_expected
+
+
 def test_locked_blazer_avoids_a_hoodie_in_a_closet_wider_than_the_beam():
     others = [
         build_item(type_name, id=f"{type_name}-{index}")

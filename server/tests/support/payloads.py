@@ -65,7 +65,6 @@ def build_suggest_body(item_count: int = 3) -> dict[str, Any]:
             "tempC": 19,
             "feelsLikeC": 18,
             "precipProb": 10,
-            "windKph": 8,
             "conditions": "Clear",
         },
     }

@@ -251,8 +251,6 @@ export interface components {
        * @description Maximum over the next 12 hours.
        */
       precipProb: number;
-      /** Windkph */
-      windKph: number;
       /** Conditions */
       conditions: string;
     };

@@ -3,7 +3,7 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ReactElement } from 'react';
 
 import { getOuterwearAdvice } from '../../domain/outerwearAdvice';
-import { isPrecipitationExpected, isSnowExpected } from '../../domain/weather';
+import { getExpectedPrecipitation } from '../../domain/weather';
 import { useApp, useData } from '../../hooks/useApp';
 import { useWeatherOutlook } from '../../hooks/useWeather';
 import { Banner } from '../common/Banner';
@@ -15,7 +15,8 @@ export function OuterwearBanner({ coatName }: { coatName?: string }): ReactEleme
   const outlook = useWeatherOutlook();
   const advice = getOuterwearAdvice(outlook, { unit, uses24HourClock, coatName });
   if (!outlook || !advice) return null;
-  const isRainExpected = isPrecipitationExpected(outlook) && !isSnowExpected(outlook);
+  const precipitation = getExpectedPrecipitation(outlook);
+  const isRainExpected = precipitation !== null && precipitation.kind !== 'snow';
   return (
     <Banner
       icon={isRainExpected ? Umbrella : ThermometerSnowflake}

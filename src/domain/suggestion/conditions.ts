@@ -1,3 +1,4 @@
+import outfitRules from '../../api/generated/outfitRules.json';
 import type { LocalDate } from '../../types/calendar';
 import type { Season } from '../../types/item';
 import type { StoredData } from '../../types/storedData';
@@ -5,8 +6,6 @@ import { combineDateAndTime, toLocalDate } from '../dates';
 import { getWeatherOutlook, type WeatherOutlook } from '../weather';
 
 const TROPIC_LATITUDE = 23.5;
-/** The temperatures in °C below which the target warmth rises by one. */
-const WARMTH_THRESHOLDS_C = [25, 18, 12, 5];
 const SEASONS_FROM_DECEMBER: readonly Season[] = ['winter', 'spring', 'summer', 'autumn'];
 const SEASONAL_WARMTH: Record<Season, number> = { winter: 4, spring: 3, summer: 2, autumn: 3 };
 const TROPICAL_WARMTH = 1;
@@ -32,7 +31,7 @@ export function getSeason(time: Date, latitude: number | undefined): Season | nu
 }
 
 export function getTargetWarmth(tempC: number): number {
-  return 1 + WARMTH_THRESHOLDS_C.filter((threshold) => tempC < threshold).length;
+  return 1 + outfitRules.warmthThresholdsC.filter((threshold) => tempC < threshold).length;
 }
 
 export function getDayConditions(

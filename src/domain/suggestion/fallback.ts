@@ -1,3 +1,4 @@
+import outfitRules from '../../api/generated/outfitRules.json';
 import type { Item } from '../../types/item';
 import type { Occasion } from '../../types/outfit';
 import { isOnePiece } from '../garments';
@@ -15,7 +16,6 @@ const SCORE_EPSILON = 1e-9;
 const MAX_FORMALITY_SPREAD = 2;
 const MAX_ACCESSORY_FORMALITY_DIFFERENCE = 1;
 const DATE_FORMALITY = 3;
-const BELTED_TYPES = ['jeans', 'trousers'];
 
 interface RatedItem {
   item: Item;
@@ -149,7 +149,8 @@ export function findBestOutfit(
 }
 
 function suitsOutfit(accessory: Item, items: readonly Item[]): boolean {
-  if (accessory.type === 'belt' && !items.some((item) => BELTED_TYPES.includes(item.type))) return false;
+  const hasBeltLoops = items.some((item) => outfitRules.beltedTypes.includes(item.type));
+  if (accessory.type === 'belt' && !hasBeltLoops) return false;
   const hue = getMainHue(accessory);
   return items.every(
     (item) =>

@@ -25,3 +25,9 @@ it.each([
 it('names an outfit after the weather, the weekday and the occasion', () => {
   expect(buildOutfitName(buildConditions({ precipProb: 80 }), 'work')).toBe('Rainy Tuesday at work');
 });
+
+it('names an outfit after the first likely precipitation, as the banner does', () => {
+  const conditions = buildConditions({ precipProb: 80, icon: 'rain' });
+  conditions.outlook.hours[11].icon = 'snow';
+  expect(buildOutfitName(conditions, 'everyday')).toBe('Rainy Tuesday');
+});

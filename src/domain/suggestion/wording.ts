@@ -4,13 +4,7 @@ import type { Item } from '../../types/item';
 import type { Occasion } from '../../types/outfit';
 import { describeItem } from '../garments';
 import { capitalizeFirst } from '../text';
-import {
-  isColdExpected,
-  isOuterwearNeeded,
-  isPrecipitationExpected,
-  isSnowExpected,
-  type WeatherOutlook,
-} from '../weather';
+import { getExpectedPrecipitation, isColdExpected, isOuterwearNeeded, type WeatherOutlook } from '../weather';
 import { getTargetWarmth, type DayConditions } from './conditions';
 import { getHueRelation, getMainHue } from './harmony';
 
@@ -30,7 +24,8 @@ function describeTemperature(outlook: WeatherOutlook): string {
 }
 
 function describeOuterwearCause(outlook: WeatherOutlook): string {
-  if (isPrecipitationExpected(outlook)) return isSnowExpected(outlook) ? 'the snow' : 'the rain';
+  const precipitation = getExpectedPrecipitation(outlook);
+  if (precipitation) return precipitation.kind === 'snow' ? 'the snow' : 'the rain';
   return isColdExpected(outlook) && getTargetWarmth(outlook.meanTempC) >= 4 ? 'the cold' : 'the cooler hours';
 }
 
@@ -65,7 +60,8 @@ export function buildReason(items: readonly Item[], { outlook }: DayConditions):
 }
 
 function describeDay(outlook: WeatherOutlook): string {
-  if (isPrecipitationExpected(outlook)) return isSnowExpected(outlook) ? 'snowy' : 'rainy';
+  const precipitation = getExpectedPrecipitation(outlook);
+  if (precipitation) return precipitation.kind === 'snow' ? 'snowy' : 'rainy';
   return outlook.icon === 'clear-day' ? 'sunny' : describeTemperature(outlook);
 }
 
