@@ -27,5 +27,5 @@ export function ChipGroup({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 2 },
+  group: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 2 },
 });

@@ -18,23 +18,29 @@ export function TypeField({ form }: { form: ItemFormState }): ReactElement {
     if (type !== editedItem.type) editFields({ type });
   }
 
+  const typeChips = suggestions.map((type) => (
+    <Chip
+      key={type}
+      label={capitalizeFirst(type)}
+      isSelected={type === editedItem.type}
+      onPress={() => selectType(type)}
+    />
+  ));
+
   return (
     <>
       <ChipGroup>
-        {suggestions.map((type) => (
+        {typeChips.slice(0, -1)}
+        {/* The inner group wraps as a unit, so that "More…" is not alone on a line. */}
+        <ChipGroup>
+          {typeChips.at(-1)}
           <Chip
-            key={type}
-            label={capitalizeFirst(type)}
-            isSelected={type === editedItem.type}
-            onPress={() => selectType(type)}
+            role="button"
+            label={suggestions.length > 0 ? 'More…' : 'Choose a type…'}
+            accessibilityLabel={suggestions.length > 0 ? 'More types' : 'Choose a type'}
+            onPress={() => setIsPickerOpen(true)}
           />
-        ))}
-        <Chip
-          role="button"
-          label={suggestions.length > 0 ? 'More…' : 'Choose a type…'}
-          accessibilityLabel={suggestions.length > 0 ? 'More types' : 'Choose a type'}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        </ChipGroup>
       </ChipGroup>
       {isPickerOpen && (
         <Sheet title="Type" isFullHeight onClose={() => setIsPickerOpen(false)}>
