@@ -46,6 +46,14 @@ it.each([
   expect(hasPremium(app)).toBe(false);
 });
 
+it('offers to restore a purchase that could not be saved', async () => {
+  const app = await openPaywall();
+  jest.spyOn(app.services.storage, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressControl('Purchase');
+  await pressControl('Restore purchase');
+  expect(hasPremium(app)).toBe(true);
+});
+
 it('shows a message when there is nothing to restore', async () => {
   await openPaywall();
   await pressControl('Restore');

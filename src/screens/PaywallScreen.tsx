@@ -27,6 +27,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const { plansState, reloadPlans } = usePlans();
   const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
   const [message, setMessage] = useState<string | null>(null);
+  const [hasUnsavedPurchase, setHasUnsavedPurchase] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   // State updates too late to stop a double tap.
   const isRequestRunning = useRef(false);
@@ -44,6 +45,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     const outcome = await sendRequest().catch((): StoreOutcome => 'unreachable');
     isRequestRunning.current = false;
     setIsBusy(false);
+    if (outcome === 'unsaved') setHasUnsavedPurchase(true);
     if (outcome !== 'purchased') return setMessage(STORE_MESSAGES[outcome]);
 
     playSuccessHaptic();
@@ -94,9 +96,13 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         {selectedPlan && (
           <>
             <Button
-              label="Purchase"
+              label={hasUnsavedPurchase ? 'Restore purchase' : 'Purchase'}
               isLoading={isBusy}
-              onPress={() => runStoreRequest(() => purchasePlan(app, selectedPlan.id))}
+              onPress={
+                hasUnsavedPurchase
+                  ? restorePlan
+                  : () => runStoreRequest(() => purchasePlan(app, selectedPlan.id))
+              }
             />
             <AppText variant="caption" color="textSecondary" isCentered>
               {`Renews automatically at ${selectedPlan.formattedPrice} a ${selectedPlan.period} until you cancel in your store account.`}
