@@ -7,6 +7,8 @@ test('premium statistics', async ({ page }) => {
   await openTab(page, 'Stats');
   await captureScreen(page, 'stats');
 
+  await page.getByTestId('statistics').evaluate((scrollView) => scrollView.scrollBy(0, 100));
+  await page.getByRole('heading', { name: 'Cost per wear' }).waitFor();
   const lastLink = page.getByRole('button', { name: /^See all/ }).last();
   await lastLink.scrollIntoViewIfNeeded();
   await captureScreen(page, 'stats-rankings');
@@ -26,6 +28,14 @@ test('locked statistics and paywall', async ({ page }) => {
   await page.evaluate(() => Object.assign(window.togs.billing, { purchaseStatus: 'refused' }));
   await pressButton(page, 'Purchase');
   await captureScreen(page, 'paywall-refused');
+
+  await page.evaluate(() => {
+    Object.assign(window.togs.billing, { purchaseStatus: 'purchased' });
+    window.togs.app.services.storage.multiSet = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await pressButton(page, 'Purchase');
+  await page.getByText(/^Your purchase went through/).waitFor();
+  await captureScreen(page, 'paywall-unsaved');
   await pressButton(page, 'Close');
 
   await page.evaluate(() => Object.assign(window.togs.billing, { plans: [] }));

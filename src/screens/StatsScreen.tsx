@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
@@ -14,9 +14,9 @@ import { LockedSection } from '../components/stats/LockedSection';
 import { formatPrice } from '../domain/money';
 import { useAddItem } from '../hooks/useAddItem';
 import { useApp, useData, useIsPremium } from '../hooks/useApp';
+import { useIncrementalSections } from '../hooks/useIncrementalSections';
 import { useStatistics } from '../hooks/useStatistics';
-import { SPACING } from '../styles/metrics';
-import type { ItemListKind } from '../types/navigation';
+import { SCREEN_MARGIN, SPACING } from '../styles/metrics';
 
 const LIST_KINDS = ['unworn', 'mostWorn', 'leastWorn', 'costPerWear'] as const;
 
@@ -26,8 +26,7 @@ export function StatsScreen(): ReactElement {
   const isPremium = useIsPremium();
   const loggedDayCount = useData((data) => data.wearRecords.size);
   const { openAddMenu } = useAddItem();
-  // The rankings are mostly outside the viewport, so they render after the charts.
-  const rankingKinds = useDeferredValue<readonly ItemListKind[]>(LIST_KINDS, []);
+  const { renderedSections: rankingKinds, scrollViewProps } = useIncrementalSections(LIST_KINDS);
   const { itemCount, rotationRatio, averageCostPerWear } = statistics;
   const header = <TabHeader title="Stats" />;
 
@@ -62,14 +61,22 @@ export function StatsScreen(): ReactElement {
   );
 
   return (
-    <Screen isTab isScrollable header={header}>
-      <View style={styles.sections}>
+    <Screen isTab header={header}>
+      <ScrollView
+        testID="statistics"
+        {...scrollViewProps}
+        style={styles.scrollView}
+        contentContainerStyle={styles.sections}
+      >
         <FigureRow figures={figures} />
         <CategoryBars counts={statistics.categoryCounts} />
         {isPremium ? <View>{details}</View> : <LockedSection>{details}</LockedSection>}
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  sections: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CATEGORY_PLURAL_LABELS } from '../../data/labels';
@@ -12,7 +12,11 @@ const LABEL_WIDTH = 88;
 /** Leaves room for the count after the longest bar. */
 const MAX_BAR_PERCENT = 80;
 
-export function CategoryBars({ counts }: { counts: Record<Category, number> }): ReactElement {
+export const CategoryBars = memo(function CategoryBars({
+  counts,
+}: {
+  counts: Record<Category, number>;
+}): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const maxCount = Math.max(1, ...Object.values(counts));
@@ -38,7 +42,7 @@ export function CategoryBars({ counts }: { counts: Record<Category, number> }): 
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm },

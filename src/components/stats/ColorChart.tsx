@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -20,7 +20,7 @@ function sumCounts(counts: [string, number][]): number {
   return counts.reduce((sum, [, count]) => sum + count, 0);
 }
 
-export function ColorChart({
+export const ColorChart = memo(function ColorChart({
   familyCounts,
 }: {
   familyCounts: [family: string, count: number][];
@@ -74,7 +74,7 @@ export function ColorChart({
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },

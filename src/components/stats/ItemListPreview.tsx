@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { ItemStatistics } from '../../domain/statistics';
@@ -15,7 +15,7 @@ import { ITEM_LISTS } from './itemLists';
 const FOUR_COLUMN_MIN_WIDTH = 360;
 
 /** The first row of a ranking, with a link to the rest. */
-export function ItemListPreview({
+export const ItemListPreview = memo(function ItemListPreview({
   kind,
   entries,
 }: {
@@ -46,4 +46,4 @@ export function ItemListPreview({
       </Columns>
     </>
   );
-}
+});
