@@ -1,5 +1,5 @@
 import type { Category, Item } from '../types/item';
-import { findNamedColor } from './colors';
+import { findNamedColor, NAMED_COLORS } from './colors';
 import { compareNewestFirst } from './records';
 import { normalizeSearchText } from './text';
 import type { WearSummaries } from './wear';
@@ -32,13 +32,20 @@ const searchTextCache = new WeakMap<Item, string>();
 function getSearchText(item: Item): string {
   let text = searchTextCache.get(item);
   if (text === undefined) {
-    const colorWords = item.colors.map(findNamedColor).map(({ name, family }) => `${name} ${family}`);
-    text = normalizeSearchText(
-      [item.type, item.category, item.brand, item.notes, ...item.tags, ...colorWords].join(' '),
-    );
+    text = normalizeSearchText([item.type, item.category, item.brand, item.notes, ...item.tags].join(' '));
     searchTextCache.set(item, text);
   }
   return text;
+}
+
+/** Naming an item's colors is the slow part of a search, so it is skipped for a `word` that is in no color name. */
+function createWordMatcher(word: string): (item: Item) => boolean {
+  const matchingColors = new Set(
+    NAMED_COLORS.filter(({ name, family }) => name.includes(word) || family.includes(word)),
+  );
+  return (item) =>
+    getSearchText(item).includes(word) ||
+    (matchingColors.size > 0 && item.colors.some((hex) => matchingColors.has(findNamedColor(hex))));
 }
 
 export function getColorFamilies(item: Item): string[] {
@@ -55,10 +62,11 @@ export function hasStatus(item: Item, status: ClosetStatus): boolean {
 export function filterItems(items: readonly Item[], filter: ClosetFilter): Item[] {
   const { status, favoritesOnly, colorFamilies, tags } = filter;
   // A plural ending is dropped so that "shirts" finds a shirt.
-  const words = normalizeSearchText(filter.query)
+  const wordMatchers = normalizeSearchText(filter.query)
     .split(/\s+/)
     .filter(Boolean)
-    .map((word) => (word.length > 3 ? word.replace(/(ss|sh|ch|x)es$|s$/, '$1') : word));
+    .map((word) => (word.length > 3 ? word.replace(/(ss|sh|ch|x)es$|s$/, '$1') : word))
+    .map(createWordMatcher);
   return items.filter(
     (item) =>
       hasStatus(item, status) &&
@@ -66,7 +74,7 @@ export function filterItems(items: readonly Item[], filter: ClosetFilter): Item[
       (colorFamilies.length === 0 ||
         item.colors.some((hex) => colorFamilies.includes(findNamedColor(hex).family))) &&
       tags.every((tag) => item.tags.includes(tag)) &&
-      words.every((word) => getSearchText(item).includes(word)),
+      wordMatchers.every((matchesWord) => matchesWord(item)),
   );
 }
 

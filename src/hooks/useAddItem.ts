@@ -13,8 +13,6 @@ interface AddItemActions {
   openAddMenu(): void;
   takePhoto(): void;
   choosePhotos(): void;
-  /** Opens the photos that are waiting for review. */
-  resumeDrafts(): void;
   /** Returns true when another item fits. Otherwise opens the Paywall and returns false. */
   checkItemLimit(actionAfterPurchase: () => void): boolean;
 }
@@ -67,9 +65,5 @@ export function useAddItem(): AddItemActions {
     });
   }
 
-  function resumeDrafts(): void {
-    navigation.navigate('BulkAdd');
-  }
-
-  return { openAddMenu, takePhoto, choosePhotos, resumeDrafts, checkItemLimit };
+  return { openAddMenu, takePhoto, choosePhotos, checkItemLimit };
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import {
   EMPTY_FILTER,
@@ -41,8 +41,10 @@ export function useClosetView(): ClosetView {
     () => (category ? matchingItems.filter((item) => item.category === category) : matchingItems),
     [category, matchingItems],
   );
-  const changeFilter = (changes: Partial<ClosetFilter>): void =>
-    setFilter((current) => ({ ...current, ...changes }));
+  const changeFilter = useCallback(
+    (changes: Partial<ClosetFilter>): void => setFilter((current) => ({ ...current, ...changes })),
+    [],
+  );
 
   return {
     allItems,

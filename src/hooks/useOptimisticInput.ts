@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic } from 'react';
+import { startTransition, useCallback, useOptimistic } from 'react';
 
 /**
  * Lets a control show a new value at once, while the owner of `value` updates at low priority.
@@ -9,11 +9,14 @@ export function useOptimisticInput<Value>(
   onChange: (value: Value) => unknown,
 ): [shownValue: Value, changeValue: (value: Value) => void] {
   const [shownValue, setShownValue] = useOptimistic(value);
-  const changeValue = (newValue: Value): void =>
-    startTransition(() => {
-      setShownValue(newValue);
-      const result = onChange(newValue);
-      return result instanceof Promise ? result : undefined;
-    });
+  const changeValue = useCallback(
+    (newValue: Value): void =>
+      startTransition(() => {
+        setShownValue(newValue);
+        const result = onChange(newValue);
+        return result instanceof Promise ? result : undefined;
+      }),
+    [onChange, setShownValue],
+  );
   return [shownValue, changeValue];
 }

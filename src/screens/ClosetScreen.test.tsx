@@ -112,6 +112,21 @@ it('mounts a bounded number of tiles', async () => {
   expect(screen.getAllByTestId(/thumbnail/).length).toBeLessThan(60);
 });
 
+it('mounts at most one row below the viewport until the user scrolls', async () => {
+  await openCloset({ items: Array.from({ length: 600 }, (_, index) => buildItem(`coat-${index}`, 'coat')) });
+  // The 844-point viewport shows 8 rows of 120 points.
+  expect(screen.getAllByTestId(/thumbnail/).length).toBeLessThanOrEqual(9 * 3);
+});
+
+it('shows the image of its new item in a recycled tile', async () => {
+  const shirts = Array.from({ length: 40 }, (_, index) => buildItem(`shirt-${index}`, 'shirt'));
+  await openCloset({ items: [...shirts, buildItem('coat', 'coat', { createdAt: '2020-01-01T00:00:00Z' })] });
+  await pressControl(/^Outerwear/, 'radio');
+  expect(screen.getAllByTestId(/thumbnail/).map((image) => image.props.testID)).toEqual([
+    'coat-thumbnail.png',
+  ]);
+});
+
 it('decodes thumbnails only', async () => {
   await openCloset();
   expect(screen.getAllByTestId(/thumbnail/)).toHaveLength(3);

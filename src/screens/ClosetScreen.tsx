@@ -1,28 +1,24 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import SearchX from 'lucide-react-native/icons/search-x';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryChips } from '../components/closet/CategoryChips';
+import { ClosetAddButton } from '../components/closet/ClosetAddButton';
 import { ClosetFilterSheet } from '../components/closet/ClosetFilterSheet';
+import { ClosetHeader } from '../components/closet/ClosetHeader';
 import { ClosetNotices } from '../components/closet/ClosetNotices';
 import { FilterChips } from '../components/closet/FilterChips';
-import { ItemCount } from '../components/closet/ItemCount';
 import { ItemTile } from '../components/closet/ItemTile';
 import { SelectionActions } from '../components/closet/SelectionActions';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { ExpandingAddButton } from '../components/common/ExpandingAddButton';
 import { Grid } from '../components/common/Grid';
 import { TabHeader } from '../components/common/Headers';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
 import { EMPTY_FILTER, toggleValue } from '../domain/closetFilter';
-import { useAddItem } from '../hooks/useAddItem';
 import { useClosetView } from '../hooks/useClosetView';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { playImpactHaptic } from '../services/haptics';
@@ -41,7 +37,6 @@ export function ClosetScreen(): ReactElement {
     setCategory,
     setSortOrder,
   } = useClosetView();
-  const { takePhoto, choosePhotos, resumeDrafts, checkItemLimit } = useAddItem();
   const openItem = useOpenItem();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -52,6 +47,9 @@ export function ClosetScreen(): ReactElement {
   // Once a filter hides the whole selection, it must not return with the next filter.
   if (!isSelecting && selectedIds.length > 0) setSelectedIds([]);
   const isEmpty = allItems.length === 0;
+  const { query, ...chipFilter } = filter;
+  const changeQuery = useCallback((text: string) => changeFilter({ query: text }), [changeFilter]);
+  const openFilter = useCallback(() => setIsFilterOpen(true), []);
   const clearSelection = useCallback(() => setSelectedIds([]), []);
   const toggleSelection = useCallback((item: Item) => setSelectedIds((ids) => toggleValue(ids, item.id)), []);
   const startSelection = useCallback((item: Item) => {
@@ -68,17 +66,11 @@ export function ClosetScreen(): ReactElement {
       <IconButton icon={X} label="Cancel selection" onPress={clearSelection} />
     </TabHeader>
   ) : (
-    <TabHeader title="Closet">
-      <ItemCount itemCount={allItems.length} />
-      {!isEmpty && (
-        <IconButton
-          icon={SlidersHorizontal}
-          label="Filter and sort"
-          isHighlighted={sortOrder !== 'newest'}
-          onPress={() => setIsFilterOpen(true)}
-        />
-      )}
-    </TabHeader>
+    <ClosetHeader
+      itemCount={allItems.length}
+      hasCustomSortOrder={sortOrder !== 'newest'}
+      onOpenFilter={openFilter}
+    />
   );
 
   const emptyState = isEmpty ? (
@@ -108,12 +100,12 @@ export function ClosetScreen(): ReactElement {
           <View style={styles.controls}>
             <SearchField
               placeholder="Search by type, brand or tag"
-              value={filter.query}
-              onChangeText={(query) => changeFilter({ query })}
+              value={query}
+              onChangeText={changeQuery}
             />
             <View>
               <CategoryChips items={matchingItems} selectedCategory={category} onSelect={setCategory} />
-              <FilterChips items={allItems} filter={filter} onChangeFilter={changeFilter} />
+              <FilterChips {...chipFilter} items={allItems} onChangeFilter={changeFilter} />
             </View>
           </View>
         )}
@@ -135,19 +127,11 @@ export function ClosetScreen(): ReactElement {
               <ItemTile item={item} onPress={openItem} onLongPress={startSelection} />
             )
           }
-          ListHeaderComponent={<ClosetNotices items={allItems} onReviewDrafts={resumeDrafts} />}
+          ListHeaderComponent={<ClosetNotices items={allItems} />}
           ListEmptyComponent={emptyState}
         />
       </Screen>
-      {!isSelecting && (
-        <ExpandingAddButton
-          onBeforeExpand={checkItemLimit}
-          choices={[
-            { label: 'Choose photos', icon: Images, onPress: choosePhotos },
-            { label: 'Take photo', icon: Camera, onPress: takePhoto },
-          ]}
-        />
-      )}
+      {!isSelecting && <ClosetAddButton />}
       {isFilterOpen && (
         <ClosetFilterSheet
           items={allItems}

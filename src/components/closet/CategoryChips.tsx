@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { CATEGORY_PLURAL_LABELS } from '../../data/labels';
 import { countByCategory } from '../../domain/closetFilter';
@@ -15,24 +15,40 @@ interface CategoryChipsProps {
   onSelect: (category: Category | null) => void;
 }
 
+interface CategoryChipProps extends Pick<CategoryChipsProps, 'onSelect'> {
+  category: Category | null;
+  count: number;
+  isSelected: boolean;
+}
+
+const CategoryChip = memo(function CategoryChip({
+  category,
+  count,
+  isSelected,
+  onSelect,
+}: CategoryChipProps): ReactElement {
+  return (
+    <Chip
+      label={category ? CATEGORY_PLURAL_LABELS[category] : 'All'}
+      count={count}
+      isSelected={isSelected}
+      onPress={() => onSelect(category)}
+    />
+  );
+});
+
 export function CategoryChips({ items, selectedCategory, onSelect }: CategoryChipsProps): ReactElement {
   const [shownCategory, selectCategory] = useOptimisticInput(selectedCategory, onSelect);
-  const counts = countByCategory(items);
+  const counts = useMemo(() => countByCategory(items), [items]);
   return (
     <ChipRow>
-      <Chip
-        label="All"
-        count={items.length}
-        isSelected={shownCategory === null}
-        onPress={() => selectCategory(null)}
-      />
-      {CATEGORIES.map((category) => (
-        <Chip
-          key={category}
-          label={CATEGORY_PLURAL_LABELS[category]}
-          count={counts[category]}
+      {[null, ...CATEGORIES].map((category) => (
+        <CategoryChip
+          key={category ?? 'all'}
+          category={category}
+          count={category ? counts[category] : items.length}
           isSelected={shownCategory === category}
-          onPress={() => selectCategory(category)}
+          onSelect={selectCategory}
         />
       ))}
     </ChipRow>

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import WashingMachine from 'lucide-react-native/icons/washing-machine';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasStatus } from '../../domain/closetFilter';
@@ -12,12 +13,12 @@ import { SPACING } from '../../styles/metrics';
 import type { Item } from '../../types/item';
 import { Banner } from '../common/Banner';
 
-interface ClosetNoticesProps {
+export const ClosetNotices = memo(function ClosetNotices({
+  items,
+}: {
   items: readonly Item[];
-  onReviewDrafts: () => void;
-}
-
-export function ClosetNotices({ items, onReviewDrafts }: ClosetNoticesProps): ReactElement | null {
+}): ReactElement | null {
+  const navigation = useNavigation();
   const app = useApp();
   const runSave = useSaveAction();
   const draftCount = useData((data) => data.drafts.size);
@@ -30,7 +31,7 @@ export function ClosetNotices({ items, onReviewDrafts }: ClosetNoticesProps): Re
         <Banner
           icon={Images}
           message={`${formatCount(draftCount, 'photo')} waiting for review`}
-          action={{ label: 'Review', onPress: onReviewDrafts }}
+          action={{ label: 'Review', onPress: () => navigation.navigate('BulkAdd') }}
         />
       )}
       {laundryCount > 0 && (
@@ -46,6 +47,6 @@ export function ClosetNotices({ items, onReviewDrafts }: ClosetNoticesProps): Re
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ notices: { gap: SPACING.sm, paddingVertical: SPACING.xs } });

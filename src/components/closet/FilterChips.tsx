@@ -1,6 +1,6 @@
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { getColorFamily } from '../../data/colorFamilies';
 import { countOccurrences, hasStatus, toggleValue, type ClosetFilter } from '../../domain/closetFilter';
@@ -9,15 +9,20 @@ import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { STATUS_LABELS } from './ClosetFilterSheet';
 
-interface FilterChipsProps {
+interface FilterChipsProps extends Omit<ClosetFilter, 'query'> {
   items: readonly Item[];
-  filter: ClosetFilter;
   onChangeFilter: (changes: Partial<ClosetFilter>) => void;
 }
 
-/** The active filters, each removable, followed by the closet's tags. */
-export function FilterChips({ items, filter, onChangeFilter }: FilterChipsProps): ReactElement | null {
-  const { status, favoritesOnly, colorFamilies, tags } = filter;
+/** The active filters, each removable, followed by the closet's tags. Memoized, so a search does not render it. */
+export const FilterChips = memo(function FilterChips({
+  items,
+  status,
+  favoritesOnly,
+  colorFamilies,
+  tags,
+  onChangeFilter,
+}: FilterChipsProps): ReactElement | null {
   const tagCounts = useMemo(
     () =>
       new Map(countOccurrences(items.filter((item) => hasStatus(item, status)).flatMap((item) => item.tags))),
@@ -60,4 +65,4 @@ export function FilterChips({ items, filter, onChangeFilter }: FilterChipsProps)
       ))}
     </ChipRow>
   );
-}
+});

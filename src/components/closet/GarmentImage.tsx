@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ImageStyle, type StyleProp } from 'react-native';
 
 import { getDisplayedImagePath, showsCutout } from '../../domain/garments';
 import { useApp } from '../../hooks/useApp';
@@ -14,6 +14,9 @@ interface GarmentImageProps {
   /** Decodes the full image in place of the thumbnail. */
   isFullSize?: boolean;
   contentFit?: 'contain' | 'cover';
+  isDimmed?: boolean;
+  /** Pass a stable reference. */
+  style?: StyleProp<ImageStyle>;
 }
 
 /** Fills its parent with an item's displayed image, or a placeholder when the file is missing. */
@@ -21,6 +24,8 @@ export const GarmentImage = memo(function GarmentImage({
   images,
   isFullSize,
   contentFit = 'contain',
+  isDimmed,
+  style,
 }: GarmentImageProps): ReactElement {
   const imageStore = useApp().services.images;
   const [failedPath, setFailedPath] = useState<string | null>(null);
@@ -28,7 +33,7 @@ export const GarmentImage = memo(function GarmentImage({
 
   if (failedPath === path) {
     return (
-      <View testID="missing-image" style={styles.placeholder}>
+      <View testID="missing-image" style={[styles.placeholder, style]}>
         <Icon icon={ImageOff} size={26} color="textOnLight" />
       </View>
     );
@@ -42,7 +47,7 @@ export const GarmentImage = memo(function GarmentImage({
       cachePolicy="memory"
       contentFit={contentFit}
       onError={() => setFailedPath(path)}
-      style={[styles.image, !showsCutout(images) && styles.photo]}
+      style={[styles.image, !showsCutout(images) && styles.photo, isDimmed && styles.dimmed, style]}
     />
   );
 });
@@ -50,5 +55,6 @@ export const GarmentImage = memo(function GarmentImage({
 const styles = StyleSheet.create({
   image: { flex: 1, pointerEvents: 'none' },
   photo: { borderRadius: RADIUS.small },
+  dimmed: { opacity: 0.45 },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.5 },
 });

@@ -53,9 +53,12 @@ export const ItemTile = memo(function ItemTile({
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={styles.tile}
     >
-      <View style={[isCutout ? styles.cutoutFrame : styles.photoFrame, item.isInLaundry && styles.dimmed]}>
-        <GarmentImage images={item} contentFit={isCutout ? 'contain' : 'cover'} />
-      </View>
+      <GarmentImage
+        images={item}
+        contentFit={isCutout ? 'contain' : 'cover'}
+        isDimmed={item.isInLaundry}
+        style={isCutout ? styles.cutout : styles.photo}
+      />
       {badge && (
         <View style={styles.badge}>
           <Icon icon={badge.icon} size={12} />
@@ -91,9 +94,8 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.garmentTile,
   },
-  cutoutFrame: { position: 'absolute', inset: '9%' },
-  photoFrame: { position: 'absolute', inset: 0 },
-  dimmed: { opacity: 0.45 },
+  cutout: { position: 'absolute', inset: '9%' },
+  photo: { position: 'absolute', inset: 0 },
   corner: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   checkCircle: {
     width: 24,

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/metrics';
@@ -19,8 +27,13 @@ interface GridProps<Entry> extends ForwardedProps<Entry> {
 }
 
 const CELL_PADDING = SPACING.xs;
-/** About two rows of tiles. Every row beyond the viewport adds to the cost of a filter change. */
-const DRAW_DISTANCE = 250;
+/** Every row beyond the viewport adds to the cost of a filter change, so a grid at its top draws one at most. */
+const TOP_DRAW_DISTANCE = 60;
+const SCROLLED_DRAW_DISTANCE = 250;
+
+function Cell({ style, ...viewProps }: ComponentProps<typeof View>): ReactElement {
+  return <View {...viewProps} style={[style, styles.cell]} />;
+}
 
 function GridList<Entry extends { id: string }>({
   entries,
@@ -31,6 +44,7 @@ function GridList<Entry extends { id: string }>({
   ...listProps
 }: GridProps<Entry>): ReactElement {
   const listRef = useRef<FlashListRef<Entry>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
   return (
@@ -39,9 +53,11 @@ function GridList<Entry extends { id: string }>({
         ref={listRef}
         data={entries}
         numColumns={columnCount}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={isScrolled ? SCROLLED_DRAW_DISTANCE : TOP_DRAW_DISTANCE}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <View style={styles.cell}>{renderEntry(item)}</View>}
+        renderItem={({ item }) => renderEntry(item)}
+        CellRendererComponent={Cell}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomPadding }}
         ListHeaderComponentStyle={styles.header}
         maintainVisibleContentPosition={{ disabled: true }}

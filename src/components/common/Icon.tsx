@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorToken } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
@@ -11,7 +11,13 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'textPrimary', isFilled }: IconProps): ReactElement {
+/** Memoized, because each glyph renders a tree of SVG components. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'textPrimary',
+  isFilled,
+}: IconProps): ReactElement {
   const colorValue = useColors()[color];
   return (
     <Glyph
@@ -22,4 +28,4 @@ export function Icon({ icon: Glyph, size = 20, color = 'textPrimary', isFilled }
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

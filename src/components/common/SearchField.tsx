@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useOptimisticInput } from '../../hooks/useOptimisticInput';
@@ -17,7 +17,12 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField({ placeholder, value, onChangeText, autoFocus }: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const [text, changeText] = useOptimisticInput(value, onChangeText);
   return (
@@ -40,7 +45,7 @@ export function SearchField({ placeholder, value, onChangeText, autoFocus }: Sea
       {text ? <IconButton icon={X} label="Clear search" onPress={() => changeText('')} /> : null}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   field: {
