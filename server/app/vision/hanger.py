@@ -10,6 +10,8 @@ MAX_HOOK_WIDTH = 0.2
 MIN_HOOK_HEIGHT = 0.02
 MAX_HOOK_HEIGHT = 0.25
 MAX_HOOK_THICKNESS = 0.06
+# Mean thickness over height. The tip of a collar or a hood is about as thick as it is high.
+MAX_HOOK_ASPECT_RATIO = 0.6
 
 
 def remove_hanger_hook(mask: ByteArray) -> ByteArray:
@@ -30,4 +32,8 @@ def remove_hanger_hook(mask: ByteArray) -> ByteArray:
     kernel = np.ones((diameter, diameter), np.uint8)
     hook_bottom = top + hook_height
     thick_parts = cv2.morphologyEx(mask[: hook_bottom + diameter], cv2.MORPH_OPEN, kernel)
+    thin_parts = mask[:hook_bottom] > thick_parts[:hook_bottom]
+    _, _, _, thin_height = cv2.boundingRect(thin_parts.astype(np.uint8))
+    if np.count_nonzero(thin_parts) > MAX_HOOK_ASPECT_RATIO * thin_height**2:
+        return mask
     return np.vstack([thick_parts[:hook_bottom], mask[hook_bottom:]])

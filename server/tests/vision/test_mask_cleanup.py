@@ -43,6 +43,12 @@ def test_hanger_hook_is_removed(logits):
     assert (mask[70:100].any(), mask[100:300, 50:250].all()) == (False, True)
 
 
+def test_pointed_collar_is_kept(logits):
+    for row in range(12):
+        logits[88 + row, 150 - row : 151 + row] = 6
+    assert np.array_equal(clean_mask_logits(logits, "top") > 0, logits > 0)
+
+
 def test_shoulder_straps_are_kept(logits):
     logits[70:100, 90:95] = logits[70:100, 205:210] = 6
     assert np.array_equal(clean_mask_logits(logits, "top") > 0, logits > 0)
