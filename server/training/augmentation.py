@@ -56,16 +56,16 @@ def feather_mask(mask: ByteArray) -> ByteArray:
 def composite_garment(
     garment: ByteArray, alpha: ByteArray, background: ByteArray, rng: Generator
 ) -> ByteArray:
-    """Blend `garment` over `background` with a drop shadow, sometimes at low contrast."""
-    if rng.random() < 0.2:
+    """Blend `garment` over `background` with a soft or hard shadow, sometimes at low contrast."""
+    if rng.random() < 0.3:
         color_offset = np.subtract(cv2.mean(garment, alpha), cv2.mean(background))
-        background = cv2.add(background, color_offset * rng.uniform(0.5, 0.9))
+        background = cv2.add(background, color_offset * rng.uniform(0.5, 1))
     if rng.random() < 0.75:
         size = alpha.shape[0]
-        translation = np.column_stack([np.eye(2), rng.normal(0, size * 0.012, 2)])
-        blur_size = int(rng.integers(3, size // 16))
+        translation = np.column_stack([np.eye(2), rng.normal(0, size * 0.018, 2)])
+        blur_size = int(2 + size / 16 * rng.random() ** 2)
         shadow = cv2.blur(cv2.warpAffine(alpha, translation, (size, size)), (blur_size, blur_size))
-        light = cv2.convertScaleAbs(shadow, alpha=-rng.uniform(0.1, 0.65), beta=255)
+        light = cv2.convertScaleAbs(shadow, alpha=-rng.uniform(0.1, 0.8), beta=255)
         background = cv2.multiply(background, cv2.merge([light] * 3), scale=1 / 255)
     return blend_images(garment, background, alpha)
 
@@ -81,10 +81,12 @@ def flatten_shading(image: ByteArray) -> ByteArray:
     return flat_image
 
 
-def recolor_panel(image: ByteArray, mask: ByteArray, rng: Generator) -> ByteArray:
-    """Give the garment's hem, top or sleeves a contrasting color, and keep their folds."""
+def recolor_panel(
+    image: ByteArray, mask: ByteArray, fabric: ByteArray, rng: Generator
+) -> ByteArray:
+    """Fill the garment's hem, top, sleeves or cuffs with `fabric`, in a contrasting color."""
     left, top, width, height = cv2.boundingRect(mask)
-    inset_x, inset_y = (np.array([width, height]) * rng.uniform(0.08, 0.3)).astype(int)
+    inset_x, inset_y = (np.array([width, height]) * rng.uniform(0.05, 0.3)).astype(int)
     body_windows = (
         np.s_[: top + height - inset_y],
         np.s_[top + inset_y :],
@@ -93,7 +95,7 @@ def recolor_panel(image: ByteArray, mask: ByteArray, rng: Generator) -> ByteArra
     panel_mask = mask.copy()
     panel_mask[body_windows[rng.integers(len(body_windows))]] = 0
     color = rng.uniform(15, 235) + rng.normal(0, rng.choice((4, 45)), 3)
-    recolored_image = cv2.add(image, np.append(color, 0) - cv2.mean(image, panel_mask))
+    recolored_image = cv2.add(fabric, np.append(color, 0) - cv2.mean(fabric, panel_mask))
     return blend_images(recolored_image, image, panel_mask)
 
 

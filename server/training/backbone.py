@@ -128,8 +128,12 @@ class MobileNetV3(nn.Module):
         return outputs
 
 
-def build_type_head() -> nn.Module:
-    return nn.Sequential(nn.Dropout(0.3), nn.Linear(1280, TYPE_CLASS_COUNT))
+class TypeHead(nn.Sequential):
+    def __init__(self) -> None:
+        super().__init__(nn.Dropout(0.3), nn.Linear(1280, TYPE_CLASS_COUNT))
+
+    def add_logit_offsets(self, offsets: Tensor) -> None:
+        self.get_parameter("1.bias").detach().add_(offsets)
 
 
 def build_fine_tuning_optimizer(

@@ -13,7 +13,7 @@ from training.corrections import read_corrected_mask
 from training.dataset import LabeledPhoto, read_rgb
 
 MIN_PATCH_RADIUS = 44
-MIN_PATTERN_DEVIATION = 24
+MIN_PATTERN_DEVIATION = 18
 MAX_ROOM_GARMENT_SHARE = 0.45
 ERASED_MARGIN = 6
 
@@ -86,11 +86,23 @@ class BackgroundGenerator:
             if fabric is not None and fabric.std(axis=(0, 1)).max() > MIN_PATTERN_DEVIATION:
                 self.fabrics.append(fabric)
 
+    def draw_fabric(self, size: int, rng: Generator) -> ByteArray:
+        patches = self.fabrics or self.textures
+        return tile_patch(patches[rng.integers(len(patches))], size, rng)
+
     def draw_surface(self, size: int, rng: Generator) -> ByteArray:
         sources = (self.textures, self.floors, self.fabrics)
         patches = sources[rng.choice(3, p=(0.3, 0.35, 0.35))] or self.textures
         surface = tile_patch(patches[rng.integers(len(patches))], size, rng)
         return shift_hue(surface, rng) if rng.random() < 0.3 else surface
+
+    def draw_room(self, size: int, rng: Generator) -> ByteArray:
+        room = self.rooms[rng.integers(len(self.rooms))]
+        if rng.random() < 0.5:
+            return cv2.flip(cv2.resize(room, (size, size)), int(rng.integers(-1, 2)))
+        # Another framing moves the furniture from the photo's border to behind the garment.
+        view = tile_patch(room, size, rng)
+        return shift_hue(view, rng) if rng.random() < 0.3 else view
 
     def draw_background(self, size: int, rng: Generator) -> ByteArray:
         if rng.random() < 0.12:
@@ -98,9 +110,8 @@ class BackgroundGenerator:
                 (0, 255, 255, int(rng.integers(256)), int(rng.integers(225, 256)))
             )
             return np.full((size, size, 3), gray_level, np.uint8)
-        if self.rooms and rng.random() < 0.3:
-            room = self.rooms[rng.integers(len(self.rooms))]
-            return cv2.flip(cv2.resize(room, (size, size)), int(rng.integers(-1, 2)))
+        if self.rooms and rng.random() < 0.42:
+            return self.draw_room(size, rng)
         background = self.draw_surface(size, rng)
         if rng.random() < 0.35:
             rug_mask = draw_shape_mask(size, rng.normal(0.5, 0.15, 2).tolist(), 1.15, rng)

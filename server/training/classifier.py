@@ -14,7 +14,7 @@ from training.backbone import (
     IMAGENET_MEAN,
     IMAGENET_STANDARD_DEVIATION,
     MobileNetV3,
-    build_type_head,
+    TypeHead,
 )
 
 FROZEN_EFFICIENTNET_BLOCK_COUNT = 8
@@ -24,7 +24,7 @@ class MobileNetClassifier(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.backbone = MobileNetV3()
-        self.head = build_type_head()
+        self.head = TypeHead()
 
     def prepare_fine_tuning(self, data_directory: Path) -> None:
         self.backbone.prepare_fine_tuning(data_directory)
@@ -43,7 +43,7 @@ class EfficientNetClassifier(nn.Module):
             weights_path=EfficientnetLite2ModelFile.get_model_file_path(),
             batch_norm_momentum=0.9,
         )
-        self.head = build_type_head()
+        self.head = TypeHead()
 
     def prepare_fine_tuning(self, _data_directory: Path) -> None:
         stem, stem_normalization, blocks, *_ = self.backbone.children()

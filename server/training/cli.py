@@ -14,12 +14,15 @@ import torch
 from torch import nn
 
 from app.vision.networks import DEFAULT_MODEL_DIRECTORY
+from training.backbone import TypeHead
 from training.classifier import ClassifierEnsemble, EfficientNetClassifier, MobileNetClassifier
 from training.color_classifier import ColorClassifier, train_color_classifier
+from training.corrections import read_training_photos
 from training.export import export_model
 from training.optimization import TrainingRun, load_averaged_weights
 from training.refiner import EdgeRefiner
 from training.segmenter import Segmenter
+from training.targets import compute_type_logit_offsets
 from training.train_classifier import train_efficientnet_classifier, train_mobilenet_classifier
 from training.train_refiner import train_refiner
 from training.train_segmenter import train_segmenter
@@ -85,9 +88,16 @@ def train_networks(data_directory: Path, checkpoint_directory: Path, seed: int) 
             future.result()
 
 
-def export_checkpoints(checkpoint_directory: Path, model_directory: Path) -> None:
+def export_checkpoints(
+    data_directory: Path, checkpoint_directory: Path, model_directory: Path
+) -> None:
+    offsets = torch.from_numpy(compute_type_logit_offsets(read_training_photos(data_directory)))
+
     def load_network(name: str, network: nn.Module) -> nn.Module:
         load_averaged_weights(network, checkpoint_directory / f"{name}.pt")
+        for module in network.modules():
+            if isinstance(module, TypeHead):
+                module.add_logit_offsets(offsets)
         return network
 
     type_classifiers = [
@@ -107,4 +117,6 @@ def run_training() -> None:
     arguments = parse_arguments()
     if not arguments.export_only:
         train_networks(arguments.data_directory, arguments.checkpoint_directory, arguments.seed)
-    export_checkpoints(arguments.checkpoint_directory, arguments.model_directory)
+    export_checkpoints(
+        arguments.data_directory, arguments.checkpoint_directory, arguments.model_directory
+    )

@@ -11,6 +11,7 @@ from torch import Tensor, nn
 
 from app.vision.color_statistics import COLOR_STATISTIC_COUNT
 from app.vision.framing import CLOSE_UP_SIZE, NETWORK_SIZE
+from app.vision.labels import TYPE_CLASS_COUNT
 from training.backbone import normalize_images
 
 OPSET_VERSION = 17
@@ -46,17 +47,23 @@ def store_weights_as_int8(graph: onnx.GraphProto) -> None:
         graph.node.insert(1, helper.make_node("Mul", [f"{name}_float", f"{name}_scales"], [name]))
 
 
-def export_network(network: nn.Module, inputs: dict[str, Tensor], path: Path) -> None:
+def export_network(
+    network: nn.Module, inputs: dict[str, Tensor], path: Path, has_variable_size: bool
+) -> None:
     buffer = BytesIO()
     torch.onnx.export(
         network.eval(),
         tuple(inputs.values()),
         buffer,
         input_names=list(inputs),
+        dynamic_axes={"images": {1: "size", 2: "size"}} if has_variable_size else None,
         opset_version=OPSET_VERSION,
         dynamo=False,
     )
     model = onnx.load_from_string(buffer.getvalue())
+    for output in model.graph.output:
+        # The exporter gives the variable dimensions of differently sized outputs the same name.
+        output.type.tensor_type.ClearField("shape")
     store_weights_as_int8(model.graph)
     onnx.save(model, path)
 
@@ -73,7 +80,10 @@ def export_model(
         "images": torch.zeros(1, CLOSE_UP_SIZE, CLOSE_UP_SIZE, 3, dtype=torch.uint8),
         "coarse_masks": torch.zeros(1, 1, CLOSE_UP_SIZE, CLOSE_UP_SIZE),
     }
-    color_inputs = {"statistics": torch.zeros(1, COLOR_STATISTIC_COUNT)}
+    color_inputs = {
+        "statistics": torch.zeros(1, COLOR_STATISTIC_COUNT),
+        "type_probabilities": torch.zeros(1, TYPE_CLASS_COUNT),
+    }
     model_directory.mkdir(parents=True, exist_ok=True)
     for name, network, inputs in (
         ("segmenter", ByteImageAdapter(segmenter), image_inputs),
@@ -81,4 +91,5 @@ def export_model(
         ("type_classifier", ByteImageAdapter(type_classifier), image_inputs),
         ("color_classifier", color_classifier, color_inputs),
     ):
-        export_network(network, inputs, model_directory / f"{name}.onnx")
+        path = model_directory / f"{name}.onnx"
+        export_network(network, inputs, path, has_variable_size=name == "segmenter")

@@ -5,7 +5,6 @@ from torch import Tensor
 from torch.nn import functional
 
 from app.vision.labels import CATEGORY_BY_TYPE_NAME, NO_GARMENT_INDEX, TYPE_NAMES_BY_CATEGORY
-from training.samples import MISSING_LABEL
 
 OUTLINE_WEIGHT = 3
 
@@ -33,17 +32,15 @@ def compute_mask_loss(logits: Tensor, masks: Tensor) -> Tensor:
 
 
 def compute_class_loss(logits: Tensor, targets: Tensor) -> Tensor:
-    """Smoothed cross-entropy, summed over labeled samples and divided by the batch size."""
-    total = functional.cross_entropy(
-        logits, targets, ignore_index=MISSING_LABEL, label_smoothing=0.08, reduction="sum"
-    )
-    return total / len(targets)
+    """Smoothed cross-entropy with distributions. A row of zeros adds nothing to the mean."""
+    losses = functional.cross_entropy(logits, targets, reduction="none", label_smoothing=0.05)
+    return (losses * targets.sum(1)).mean()
 
 
 def compute_category_loss(type_logits: Tensor, type_targets: Tensor) -> Tensor:
     """Negative log of the right category's probability, or any garment's when it is unlabeled."""
-    is_labeled = (type_targets != MISSING_LABEL)[:, None]
-    target_categories = CATEGORY_INDEX_BY_TYPE[type_targets.clamp(min=0)]
+    is_labeled = type_targets.any(1, keepdim=True)
+    target_categories = CATEGORY_INDEX_BY_TYPE[type_targets.argmax(1)]
     is_same_category = target_categories[:, None] == CATEGORY_INDEX_BY_TYPE
     is_garment = torch.arange(type_logits.shape[1]) != NO_GARMENT_INDEX
     is_accepted = torch.where(is_labeled, is_same_category, is_garment)

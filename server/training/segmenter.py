@@ -7,7 +7,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from app.vision.labels import COLOR_CLASS_COUNT
-from training.backbone import MobileNetV3, build_normalized_conv, build_type_head
+from training.backbone import MobileNetV3, TypeHead, build_normalized_conv
 
 CONTRAST_CHANNELS = 16
 
@@ -20,7 +20,8 @@ class Prediction(NamedTuple):
 
 
 def pool_weighted(features: Tensor, weights: Tensor) -> Tensor:
-    weights = functional.avg_pool2d(weights, weights.shape[-1] // features.shape[-1])
+    # The ratio is the same for every image size, so the ONNX export can treat it as a constant.
+    weights = functional.avg_pool2d(weights, int(weights.shape[-1] // features.shape[-1]))
     return (features * weights).mean((2, 3)) / (weights.mean((2, 3)) + 1e-3)
 
 
@@ -71,7 +72,7 @@ class Segmenter(nn.Module):
         self.stride_8 = DecoderStage(64, 40 + CONTRAST_CHANNELS, 32)
         self.stride_4 = DecoderStage(32, 24 + CONTRAST_CHANNELS, 16)
         self.mask_head = nn.Sequential(nn.Conv2d(16, 4, 3, padding=1), nn.PixelShuffle(2))
-        self.type_head = build_type_head()
+        self.type_head = TypeHead()
         # ImageNet features are largely invariant to color, so the head also sees raw pixels.
         self.pixel_encoder = nn.Sequential(
             nn.Conv2d(3, 32, 1), nn.ReLU(inplace=True), *build_normalized_conv(32, 64, 1), nn.ReLU()

@@ -22,17 +22,25 @@ from training.samples import (
     Sample,
     choose_photo,
     compute_sampling_weights,
-    frame_garment,
+    frame_sample,
     halve_sample,
+    read_sample,
 )
 
-MOBILENET_STEP_COUNT = 2400
-EFFICIENTNET_STEP_COUNT = 1800
+MOBILENET_STEP_COUNT = 4200
+EFFICIENTNET_STEP_COUNT = 3200
 BATCH_SIZE = 24
 
 
 def draw_isolated_garment(photo: LabeledPhoto, rng: Generator) -> Sample:
-    sample = halve_sample(frame_garment(photo, 2 * NETWORK_SIZE, is_close_up=True, rng=rng))
+    sample = frame_sample(
+        read_sample(photo),
+        2 * NETWORK_SIZE,
+        is_close_up=True,
+        has_any_orientation=photo.category == "shoes",
+        rng=rng,
+    )
+    sample = halve_sample(sample)
     image = shift_hue(sample.image, rng) if rng.random() < 0.25 else sample.image
     mask = cv2.GaussianBlur(sample.mask / np.float32(255), (0, 0), rng.uniform(0.5, 1.5))
     if rng.random() < 0.3:
@@ -61,8 +69,8 @@ def train_classifier(
         logits = classifier(normalize_images(batch.image))
         return torch.stack(
             [
-                compute_class_loss(logits, batch.type_index),
-                0.4 * compute_category_loss(logits, batch.type_index),
+                compute_class_loss(logits, batch.type_target),
+                0.4 * compute_category_loss(logits, batch.type_target),
             ]
         )
 

@@ -8,6 +8,8 @@ import numpy as np
 from app.vision.arrays import ByteArray, FloatArray
 
 NETWORK_SIZE = 256
+# The segmenter sees the close-up at this size, which resolves heels and gaps between straps.
+DETAIL_SIZE = 352
 CLOSE_UP_SIZE = 2 * NETWORK_SIZE
 CLOSE_UP_MARGIN = 1.12
 # The ImageNet mean, which is zero after normalization.

@@ -25,7 +25,7 @@ MULTICOLOR_PROBABILITY = 0.4
 LIGHTING_ERROR = np.array([0.2, 0.05, 0.06])
 # Under neutral light the error is far smaller, so pixels that match an anchor are strong evidence.
 NEUTRAL_LIGHTING_ERROR = np.array([0.03, 0.005, 0.005])
-NEUTRAL_LIGHTING_ODDS = 12
+NEUTRAL_LIGHTING_ODDS = 3
 # How strongly a shop picture favors the family of its uncorrected pixels.
 STUDIO_PIXEL_FAMILY_ODDS = 1000
 STUDIO_BACKGROUND_LEVEL = 245

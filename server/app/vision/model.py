@@ -7,7 +7,14 @@ import cv2
 import numpy as np
 
 from app.vision.arrays import ByteArray, FloatArray
-from app.vision.framing import CLOSE_UP_SIZE, PADDING_COLOR, Region, halve_image, resample_region
+from app.vision.framing import (
+    CLOSE_UP_SIZE,
+    DETAIL_SIZE,
+    PADDING_COLOR,
+    Region,
+    halve_image,
+    resample_region,
+)
 from app.vision.isolation import isolate_garment
 from app.vision.mask_cleanup import keep_main_components
 from app.vision.networks import GarmentNetworks
@@ -17,12 +24,16 @@ FRAMING_THRESHOLD = 0.15
 FRAMING_MIN_COMPONENT_SHARE = 0.1
 # Alone, the refiner follows stripes and prints near the outline, which makes it jagged.
 REFINER_WEIGHT = 0.55
-# The segmenter's votes on the scene, the close-up and its mirror image.
-TYPE_VOTE_WEIGHTS = (1, 2, 2)
-COLOR_VOTE_WEIGHTS = (2, 1, 1)
+# The segmenter's votes on the scene, and on the close-up.
+MASK_VOTE_WEIGHTS = (1, 2)
+TYPE_VOTE_WEIGHTS = (1, 2)
+COLOR_VOTE_WEIGHTS = (1, 1)
 # The segmenter's combined vote, and the classifier's.
 FINAL_TYPE_WEIGHTS = (1, 4)
-FINAL_COLOR_WEIGHTS = (2, 1)
+FINAL_COLOR_WEIGHTS = (1, 1)
+# Below this probability the classifier also votes on the mirror image, which takes as long again.
+CONFIDENT_TYPE_PROBABILITY = 0.6
+MIRRORED_TYPE_WEIGHTS = (1, 2, 2)
 CLOSE_UP_SHAPE = (CLOSE_UP_SIZE, CLOSE_UP_SIZE)
 
 
@@ -44,15 +55,17 @@ def compute_sigmoid(logits: FloatArray) -> FloatArray:
     return probabilities
 
 
+def average_votes(votes: list[FloatArray], weights: tuple[float, ...]) -> FloatArray:
+    # The weights' type keeps the result float32, which the networks take as input.
+    average: FloatArray = np.average(votes, axis=0, weights=np.array(weights, np.float32))
+    return average
+
+
 def combine_votes(logits: list[FloatArray], weights: tuple[float, ...]) -> FloatArray:
-    combined_logits = np.average(logits, axis=0, weights=weights)
+    combined_logits = average_votes(logits, weights)
     exponentials = np.exp(combined_logits - combined_logits.max())
     probabilities: FloatArray = exponentials / exponentials.sum()
     return probabilities
-
-
-def mirror_image(image: FloatArray) -> FloatArray:
-    return cv2.flip(image, 1)
 
 
 class GarmentModel:
@@ -74,19 +87,16 @@ class GarmentModel:
         framing_mask = keep_main_components(framing_mask, FRAMING_MIN_COMPONENT_SHARE)
         region = photo_region.locate_mask(framing_mask).expand_to_close_up()
         large_image = resample_region(pixels, photo_region, region, CLOSE_UP_SHAPE, PADDING_COLOR)
-        image = halve_image(large_image)
-        close_up = self._networks.segment_image(image)
-        mirrored = self._networks.segment_image(mirror_image(image))
+        close_up = self._networks.segment_image(cv2.resize(large_image, (DETAIL_SIZE, DETAIL_SIZE)))
         mask_votes = [
-            resample_region(scene_mask, photo_region, region, scene_mask.shape),
+            resample_region(scene_mask, photo_region, region, close_up.mask_logits.shape),
             compute_sigmoid(close_up.mask_logits),
-            compute_sigmoid(mirror_image(mirrored.mask_logits)),
         ]
-        views = (scene, close_up, mirrored)
+        views = (scene, close_up)
         return Prediction(
             region,
-            image,
-            self._refine_outline(large_image, np.mean(mask_votes, axis=0)),
+            halve_image(large_image),
+            self._refine_outline(large_image, average_votes(mask_votes, MASK_VOTE_WEIGHTS)),
             combine_votes([view.type_logits for view in views], TYPE_VOTE_WEIGHTS),
             combine_votes([view.color_logits for view in views], COLOR_VOTE_WEIGHTS),
         )
@@ -94,13 +104,18 @@ class GarmentModel:
     def classify_type(self, prediction: Prediction, mask_logits: FloatArray) -> FloatArray:
         """Return type probabilities that include the classifier's vote on the masked close-up."""
         mask = compute_sigmoid(halve_image(mask_logits))
-        classifier_logits = self._networks.classify_type(isolate_garment(prediction.close_up, mask))
-        votes = [np.log(prediction.type_probabilities), classifier_logits]
-        return combine_votes(votes, FINAL_TYPE_WEIGHTS)
+        garment = isolate_garment(prediction.close_up, mask)
+        votes = [np.log(prediction.type_probabilities), self._networks.classify_type(garment)]
+        probabilities = combine_votes(votes, FINAL_TYPE_WEIGHTS)
+        if probabilities.max() >= CONFIDENT_TYPE_PROBABILITY:
+            return probabilities
+        votes.append(self._networks.classify_type(cv2.flip(garment, 1)))
+        return combine_votes(votes, MIRRORED_TYPE_WEIGHTS)
 
     def classify_color(self, prediction: Prediction, statistics: FloatArray) -> FloatArray:
         """Return color family probabilities that include the classifier's vote on `statistics`."""
-        votes = [np.log(prediction.color_probabilities), self._networks.classify_color(statistics)]
+        classifier_logits = self._networks.classify_color(statistics, prediction.type_probabilities)
+        votes = [np.log(prediction.color_probabilities), classifier_logits]
         return combine_votes(votes, FINAL_COLOR_WEIGHTS)
 
     def _refine_outline(self, image: ByteArray, coarse_mask: FloatArray) -> FloatArray:

@@ -32,7 +32,10 @@ class GarmentNetworks:
     def __init__(self, model_directory: Path, thread_count: int) -> None:
         self._segmenter = open_session(model_directory / "segmenter.onnx", thread_count)
         self._refiner = open_session(model_directory / "refiner.onnx", thread_count)
-        self._type_classifier = open_session(model_directory / "type_classifier.onnx", thread_count)
+        # Two cores are left for PNG encoding and color analysis, which run at the same time.
+        self._type_classifier = open_session(
+            model_directory / "type_classifier.onnx", max(1, thread_count - 2)
+        )
         self._color_classifier = open_session(model_directory / "color_classifier.onnx", 1)
 
     def segment_image(self, image: ByteArray) -> Segmentation:
@@ -50,7 +53,7 @@ class GarmentNetworks:
         logits: FloatArray = self._type_classifier.run(None, inputs)[0][0]
         return logits
 
-    def classify_color(self, statistics: FloatArray) -> FloatArray:
-        inputs = {"statistics": statistics[None]}
+    def classify_color(self, statistics: FloatArray, type_probabilities: FloatArray) -> FloatArray:
+        inputs = {"statistics": statistics[None], "type_probabilities": type_probabilities[None]}
         logits: FloatArray = self._color_classifier.run(None, inputs)[0][0]
         return logits

@@ -8,10 +8,11 @@ import numpy as np
 from PIL import Image
 
 from app.vision.analyzer import GarmentAnalysis
-from app.vision.arrays import ByteArray
+from app.vision.arrays import ByteArray, FloatArray
 from app.vision.color_clusters import find_color_clusters, sample_garment_pixels
 from app.vision.color_statistics import compute_color_statistics
 from app.vision.cutout import crop_to_alpha, encode_png, remove_halo, render_alpha
+from app.vision.framing import Region
 from app.vision.garment_colors import choose_garment_colors, has_studio_background
 from app.vision.labels import CATEGORY_BY_TYPE_NAME
 from app.vision.mask_cleanup import clean_mask_logits, is_mask_plausible
@@ -21,6 +22,16 @@ from app.vision.transparency import flatten_photo, get_existing_cutout_alpha
 from app.vision.type_ranking import rank_types
 
 MIN_GARMENT_PIXEL_COUNT = 256
+
+
+def cut_out_garment(pixels: ByteArray, logits: FloatArray, region: Region) -> ByteArray | None:
+    """Return the RGBA cut-out, or None when `logits` cover too few pixels."""
+    alpha = render_alpha(logits, region, (pixels.shape[1], pixels.shape[0]))
+    if cv2.countNonZero(alpha) < MIN_GARMENT_PIXEL_COUNT:
+        return None
+    cutout = crop_to_alpha(pixels, alpha)
+    remove_halo(cutout)
+    return cutout
 
 
 class OnnxGarmentAnalyzer:
@@ -43,20 +54,19 @@ class OnnxGarmentAnalyzer:
 
         logits = clean_mask_logits(prediction.mask_logits, CATEGORY_BY_TYPE_NAME[likely_types[0]])
         existing_alpha = get_existing_cutout_alpha(photo)
-        if existing_alpha is None:
-            alpha = render_alpha(logits, prediction.region, photo.size)
-            if cv2.countNonZero(alpha) < MIN_GARMENT_PIXEL_COUNT:
-                return no_garment
-            cutout = crop_to_alpha(pixels, alpha)
-            remove_halo(cutout)
-        else:
-            cutout = crop_to_alpha(np.asarray(photo.convert("RGB")), existing_alpha)
-
         is_usable = existing_alpha is not None or is_mask_plausible(prediction.mask_logits)
-        # These steps are independent, and PNG encoding alone takes about as long as the others.
+        # The type is the slowest step, so it starts first and runs beside the others.
         with ThreadPoolExecutor(self._thread_count) as executor:
-            png = executor.submit(encode_png, cutout)
             type_probabilities = executor.submit(self._model.classify_type, prediction, logits)
+            if existing_alpha is None:
+                cutout = executor.submit(
+                    cut_out_garment, pixels, logits, prediction.region
+                ).result()
+            else:
+                cutout = crop_to_alpha(np.asarray(photo.convert("RGB")), existing_alpha)
+            if cutout is None:
+                return no_garment
+            png = executor.submit(encode_png, cutout)
             colors = executor.submit(self._find_colors, prediction, cutout, pixels)
         if not (ranked_types := rank_types(type_probabilities.result())):
             return no_garment

@@ -8,7 +8,7 @@ from training.corrections import (
     apply_mask_correction,
     read_mask_corrections,
 )
-from training.samples import COLOR_NAMES
+from training.targets import COLOR_NAMES
 
 LEFT_HALF = [(0, 0), (4, 0), (4, 9), (0, 9)]
 TOP_HALF = [(0, 0), (9, 0), (9, 4), (0, 4)]

@@ -14,13 +14,13 @@ def draw_samples(data_directory, count):
 
 
 def test_validation_photos_are_never_drawn(data_directory):
-    type_indices = {sample.type_index for sample in draw_samples(data_directory, 150)}
+    type_indices = {sample.type_target.argmax() for sample in draw_samples(data_directory, 150)}
     assert type_indices == {TYPE_NAMES.index("shirt"), TYPE_NAMES.index("bag"), NO_GARMENT_INDEX}
 
 
 def test_only_empty_scenes_have_an_empty_mask(data_directory):
     for sample in draw_samples(data_directory, 150):
-        assert sample.mask.any() == (sample.type_index != NO_GARMENT_INDEX)
+        assert sample.mask.any() == (sample.type_target[NO_GARMENT_INDEX] == 0)
 
 
 def test_one_seed_gives_the_same_samples(data_directory):
