@@ -9,7 +9,7 @@ const ACCENT_COLOR = '#F4C753';
 const config: ExpoConfig = {
   name: 'Togs',
   slug: 'togs',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'togs',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
