@@ -53,6 +53,10 @@ def tile_patch(patch: ByteArray, size: int, rng: Generator) -> ByteArray:
     return cv2.warpAffine(patch, matrix, (size, size), borderMode=cv2.BORDER_REFLECT)
 
 
+def tile_random_patch(patches: list[ByteArray], size: int, rng: Generator) -> ByteArray:
+    return tile_patch(patches[rng.integers(len(patches))], size, rng)
+
+
 def draw_shape_mask(size: int, center: Sequence[float], extent: float, rng: Generator) -> ByteArray:
     """Draw a rectangle or an ellipse. `center` and `extent` are fractions of `size`."""
     mask = np.zeros((size, size), np.uint8)
@@ -87,13 +91,12 @@ class BackgroundGenerator:
                 self.fabrics.append(fabric)
 
     def draw_fabric(self, size: int, rng: Generator) -> ByteArray:
-        patches = self.fabrics or self.textures
-        return tile_patch(patches[rng.integers(len(patches))], size, rng)
+        return tile_random_patch(self.fabrics or self.textures, size, rng)
 
     def draw_surface(self, size: int, rng: Generator) -> ByteArray:
         sources = (self.textures, self.floors, self.fabrics)
         patches = sources[rng.choice(3, p=(0.3, 0.35, 0.35))] or self.textures
-        surface = tile_patch(patches[rng.integers(len(patches))], size, rng)
+        surface = tile_random_patch(patches, size, rng)
         return shift_hue(surface, rng) if rng.random() < 0.3 else surface
 
     def draw_room(self, size: int, rng: Generator) -> ByteArray:
@@ -130,7 +133,7 @@ class BackgroundGenerator:
             for _ in range(rng.choice((1, 2, 4, 8))):
                 center = rng.uniform(0.2, 0.8, 2).tolist()
                 shape_mask = draw_shape_mask(size, center, rng.uniform(0.1, 0.6), rng)
-                texture = tile_patch(self.textures[rng.integers(len(self.textures))], size, rng)
+                texture = tile_random_patch(self.textures, size, rng)
                 flat_color = np.full_like(scene, rng.integers(0, 256, 3))
                 cv2.copyTo(texture if rng.random() < 0.5 else flat_color, shape_mask, scene)
         elif variant < 0.5:

@@ -4,6 +4,7 @@ import csv
 from dataclasses import replace
 from functools import cache
 from pathlib import Path
+from typing import TypeVar
 
 import cv2
 import numpy as np
@@ -18,10 +19,22 @@ ANNOTATION_DIRECTORY = Path(__file__).with_name("annotations")
 Polygon = list[tuple[int, int]]
 
 
-class MaskCorrection(BaseModel):
+class Annotation(BaseModel):
+    image: str
+
+
+AnnotationT = TypeVar("AnnotationT", bound=Annotation)
+
+
+def read_annotations(file_name: str, model: type[AnnotationT]) -> dict[str, AnnotationT]:
+    """Return the lines of a JSON Lines file in `ANNOTATION_DIRECTORY`, by image ID."""
+    lines = (ANNOTATION_DIRECTORY / file_name).read_text().splitlines()
+    return {annotation.image: annotation for annotation in map(model.model_validate_json, lines)}
+
+
+class MaskCorrection(Annotation):
     """One line of `masks.jsonl`. Vertices are (x, y) in photo pixels."""
 
-    image: str
     is_usable: bool = True
     garment: list[Polygon] = []
     background: list[Polygon] = []
@@ -30,9 +43,7 @@ class MaskCorrection(BaseModel):
 
 @cache
 def read_mask_corrections() -> dict[str, MaskCorrection]:
-    lines = (ANNOTATION_DIRECTORY / "masks.jsonl").read_text().splitlines()
-    corrections = map(MaskCorrection.model_validate_json, lines)
-    return {correction.image: correction for correction in corrections}
+    return read_annotations("masks.jsonl", MaskCorrection)
 
 
 def get_mask_correction(photo: LabeledPhoto) -> MaskCorrection:

@@ -61,7 +61,7 @@ def compute_sampling_weights(photos: Sequence[LabeledPhoto], type_exponent: floa
     )
 
 
-def get_mask_difficulty(photo: LabeledPhoto) -> float:
+def get_difficulty_weight(photo: LabeledPhoto) -> float:
     is_shoe_or_hat = photo.collection == "garments" and not photo.is_clothing
     return (1 if photo.is_mask_agreed else DISPUTED_PHOTO_WEIGHT) * (
         SHOE_AND_HAT_WEIGHT if is_shoe_or_hat else 1
@@ -112,7 +112,7 @@ class SampleGenerator:
     def __init__(self, data_directory: Path) -> None:
         self.photos = read_training_photos(data_directory)
         self.weights = compute_sampling_weights(self.photos, type_exponent=0.3) * [
-            get_mask_difficulty(photo) for photo in self.photos
+            get_difficulty_weight(photo) for photo in self.photos
         ]
         self.backgrounds = BackgroundGenerator(
             [photo for photo in self.photos if photo.collection == "garments"],

@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from functools import cache
 
 import numpy as np
-from pydantic import BaseModel
+from pydantic import Field
 
 from app.vision.arrays import FloatArray
 from app.vision.labels import (
@@ -14,7 +14,7 @@ from app.vision.labels import (
     TYPE_CLASS_COUNT,
     TYPE_NAMES,
 )
-from training.corrections import ANNOTATION_DIRECTORY
+from training.corrections import Annotation, read_annotations
 from training.dataset import LabeledPhoto
 
 COLOR_NAMES = (*COLOR_FAMILIES, "multi")
@@ -26,18 +26,16 @@ MISSING_COLOR_TARGET = np.zeros(COLOR_CLASS_COUNT, np.float32)
 NO_GARMENT_TARGET = np.eye(TYPE_CLASS_COUNT, dtype=np.float32)[NO_GARMENT_INDEX]
 
 
-class Votes(BaseModel):
+class Votes(Annotation):
     """One line of `votes.jsonl`: ten votes for the type, and ten for the main color."""
 
-    image: str
-    types: dict[str, int] = {}
-    colors: dict[str, int] = {}
+    types: dict[str, int] = Field(default_factory=dict)
+    colors: dict[str, int] = Field(default_factory=dict)
 
 
 @cache
 def read_votes() -> dict[str, Votes]:
-    lines = (ANNOTATION_DIRECTORY / "votes.jsonl").read_text().splitlines()
-    return {votes.image: votes for votes in map(Votes.model_validate_json, lines)}
+    return read_annotations("votes.jsonl", Votes)
 
 
 def get_votes(photo: LabeledPhoto) -> Votes:
